@@ -1,0 +1,6 @@
+/** `getItem` resolves null for a missing key and rejects on a read error. */
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
