@@ -1,3 +1,7 @@
 <resources>
-    <string name="app_name">Vestline</string>
+    <string name="app_name" translatable="false">Vestline</string>
+    <string name="channel_alarm">Alarms</string>
+    <string name="channel_updates">Vest and network updates</string>
+    <string name="channel_status">Protection status</string>
+    <string name="open_app">Open Vestline</string>
 </resources>

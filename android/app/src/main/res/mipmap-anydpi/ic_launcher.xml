@@ -1,0 +1,5 @@
+<!-- For Android 7, which has no adaptive icons. -->
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@drawable/icon_background" />
+    <item android:drawable="@drawable/icon_foreground" />
+</layer-list>
