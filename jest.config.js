@@ -1,5 +1,12 @@
 /** Packages that publish only ES modules, which Jest must transform. */
-const ESM_PACKAGES = ['jose', '@noble', '@scure', 'p-limit', 'yocto-queue'];
+const ESM_PACKAGES = [
+  'jose',
+  '@noble',
+  '@scure',
+  'nanoevents',
+  'p-limit',
+  'yocto-queue',
+];
 
 /** Packages whose React Native entry point is an ES module or untranspiled. */
 const REACT_NATIVE_PACKAGES = [

@@ -14,6 +14,8 @@ export const VEST_CONNECTIONS = ['connected', 'disconnected'] as const;
 /** Fault codes of the Vestline GATT profile, in bit order. */
 export const VEST_FAULTS = ['sensor', 'inflator', 'battery', 'memory'] as const;
 
+/** Applies to the serial, model and firmware. */
+export const MAX_VEST_LABEL_LENGTH = 64;
 export const LOW_BATTERY_PCT = 20;
 export const CRITICAL_BATTERY_PCT = 10;
 export const HEARTBEAT_INTERVAL_MS = MINUTE_MS;

@@ -1,11 +1,12 @@
 import type {InferType} from 'yup';
 import {MAX_TICKET_MESSAGE_LENGTH, MAX_TICKET_SUBJECT_LENGTH} from '../ticket';
+import {MAX_VEST_LABEL_LENGTH} from '../vest';
 import {allowEmpty, createObjectSchema, createTextSchema} from './primitives';
 
 export const ticketInputSchema = createObjectSchema({
   subject: createTextSchema(MAX_TICKET_SUBJECT_LENGTH).required('required'),
   message: createTextSchema(MAX_TICKET_MESSAGE_LENGTH).required('required'),
-  vestSerial: allowEmpty(createTextSchema(64)),
+  vestSerial: allowEmpty(createTextSchema(MAX_VEST_LABEL_LENGTH)),
   platform: createTextSchema(32),
   appVersion: createTextSchema(32),
 });

@@ -2,7 +2,11 @@ import {array, type ArraySchema, type AnyObject} from 'yup';
 import {ALERT_OUTCOMES} from '../alert';
 import {EVENT_TYPES, MAX_EVENTS_PER_BATCH, SEVERITIES} from '../event';
 import {MAX_FIXES_PER_BATCH} from '../position';
-import {CARTRIDGE_STATES, VEST_CONNECTIONS} from '../vest';
+import {
+  CARTRIDGE_STATES,
+  MAX_VEST_LABEL_LENGTH,
+  VEST_CONNECTIONS,
+} from '../vest';
 import {
   booleanSchema,
   createEnumSchema,
@@ -19,7 +23,9 @@ const MAX_DROP_HEIGHT_M = 1000;
 const MAX_FAULT_COUNT = 16;
 
 const requiredTimeSchema = timeSchema.required('required');
-const labelSchema = createTextSchema(64).required('required');
+const labelSchema = createTextSchema(MAX_VEST_LABEL_LENGTH).required(
+  'required',
+);
 
 const positionFields = {
   lat: createNumberSchema(-90, 90).required('required'),

@@ -1,3 +1,5 @@
+import {MAX_VEST_LABEL_LENGTH} from '../vest';
+
 export interface CharacteristicAddress {
   serviceUuid: string;
   characteristicUuid: string;
@@ -40,6 +42,13 @@ export const CHARACTERISTICS = {
   event: createVestAddress('0003'),
   command: createVestAddress('0004'),
 };
+
+/** Firmware often pads a Device Information string with NUL, which the API rejects. */
+export function normalizeDeviceLabel(label: string): string {
+  return (
+    label.replace(/\0.*/s, '').trim().slice(0, MAX_VEST_LABEL_LENGTH) || '?'
+  );
+}
 
 /** Parses the advertised local name, `<model>|<serial>`. */
 export function parseAdvertisedName(

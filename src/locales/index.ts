@@ -1,0 +1,30 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+import {createInstance, type i18n as I18n} from 'i18next';
+import {LANGUAGES, type Language} from '../../domain/user';
+import {en} from './en';
+
+export function resolveLanguage(
+  preferredLanguage: Language | null,
+  deviceLocale: string,
+): Language {
+  const [deviceLanguage] = deviceLocale.split('-');
+  return (
+    preferredLanguage ??
+    LANGUAGES.find(language => language === deviceLanguage) ??
+    'en'
+  );
+}
+
+export function createI18n(): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: {en: {translation: en}},
+    initAsync: false,
+    // No translation is rendered as HTML.
+    interpolation: {escapeValue: false},
+  });
+  return i18n;
+}
