@@ -1,0 +1,62 @@
+import {selectLinks, selectTickets} from '../../core/serverData/selectors';
+import type {SessionContext} from '../support/context';
+import {removeNotification, showNotification} from '../support/notify';
+
+/** Tells a wearer about a new request, and a guardian about its approval. */
+export function startLinkNotices(context: SessionContext): void {
+  const {t} = context.i18n;
+  const isWearer = context.account.role === 'wearer';
+
+  context.watchState(selectLinks, (links, previousLinks) => {
+    if (!links || !previousLinks) {
+      return;
+    }
+    for (const {id, status} of previousLinks) {
+      if (
+        isWearer &&
+        !links.some(link => link.id === id && link.status === status)
+      ) {
+        removeNotification(context, id);
+      }
+    }
+    for (const {id, status, guardian, wearer} of links) {
+      const previousStatus = previousLinks.find(link => link.id === id)?.status;
+      if (isWearer && status === 'pending' && !previousStatus) {
+        showNotification(context, {
+          id,
+          title: t('notifications.link.requestTitle', {
+            name: guardian.displayName,
+          }),
+          body: t('notifications.link.request'),
+          target: {screen: 'Network'},
+        });
+      } else if (!isWearer && wearer && previousStatus === 'pending') {
+        showNotification(context, {
+          id,
+          title: t('notifications.link.approvedTitle', {
+            name: wearer.displayName,
+          }),
+          body: t('notifications.link.approved'),
+          target: {screen: 'Home'},
+        });
+      }
+    }
+  });
+}
+
+export function startTicketNotices(context: SessionContext): void {
+  const {t} = context.i18n;
+  context.watchState(selectTickets, (tickets, previousTickets) => {
+    for (const {id, answeredAt} of tickets ?? []) {
+      const previous = previousTickets?.find(ticket => ticket.id === id);
+      if (answeredAt && previous && answeredAt !== previous.answeredAt) {
+        showNotification(context, {
+          id,
+          title: t('notifications.ticket.answeredTitle'),
+          body: t('notifications.ticket.answered'),
+          target: {screen: 'Support'},
+        });
+      }
+    }
+  });
+}

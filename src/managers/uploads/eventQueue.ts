@@ -1,0 +1,99 @@
+import {isAlertType} from '../../../domain/alert';
+import {MAX_EVENTS_PER_BATCH, type EventInput} from '../../../domain/event';
+import {toIsoTime} from '../../../domain/time';
+import {alertsApi, type AlertAction} from '../../services/alerts.api';
+import {UNTRACKED_MUTATION} from '../../services/api';
+import {eventsApi} from '../../services/events.api';
+import type {SessionContext} from '../support/context';
+import {
+  createUploadQueue,
+  readBatchOutcomes,
+  type UploadQueue,
+} from './uploadQueue';
+
+const MAX_DEAD_LETTERS = 50;
+
+type QueueItem = EventInput | AlertAction;
+
+export interface EventQueue extends Pick<
+  UploadQueue<QueueItem>,
+  'enqueueItem' | 'getItemCount' | 'persistQueue'
+> {
+  enqueueCancellation: (alertId: string) => void;
+}
+
+const isAction = (item: QueueItem): item is AlertAction => 'action' in item;
+const isEvent = (item: QueueItem): item is EventInput => !isAction(item);
+const getEventId = (item: QueueItem): string =>
+  isAction(item) ? item.alertId : item.id;
+const getKey = (item: QueueItem): string =>
+  isAction(item) ? `${item.alertId}/${item.action}` : item.id;
+const opensAlert = (item: QueueItem): boolean =>
+  isEvent(item) && isAlertType(item.type);
+
+/** The items of one alert keep their order, but none waits for its position. */
+function dependsOn(item: QueueItem, earlierItem: QueueItem): boolean {
+  return (
+    getEventId(item) === getEventId(earlierItem) &&
+    (isEvent(earlierItem) || earlierItem.action !== 'position')
+  );
+}
+
+/** Calls `onAlertUploaded` after the server answers a batch that opens an alert. */
+export function createEventQueue(
+  context: SessionContext,
+  onAlertUploaded: () => void,
+): EventQueue {
+  const {store, clock, getDurableMap, logRejection} = context;
+  const {submitAlertAction} = alertsApi.endpoints;
+  const {uploadEvents} = eventsApi.endpoints;
+  const deadLetters = getDurableMap<QueueItem>('deadLetters');
+
+  const queue = createUploadQueue<QueueItem>(context, {
+    name: 'eventQueue',
+    maxBatchSize: MAX_EVENTS_PER_BATCH,
+    getKey,
+    isBatchable: isEvent,
+    isEssential: opensAlert,
+    dependsOn,
+    uploadBatch: async items => {
+      const action = items.find(isAction);
+      if (action) {
+        await store
+          .dispatch(submitAlertAction.initiate(action, UNTRACKED_MUTATION))
+          .unwrap();
+        return ['accepted'];
+      }
+      const result = await store
+        .dispatch(
+          uploadEvents.initiate(items.filter(isEvent), UNTRACKED_MUTATION),
+        )
+        .unwrap();
+      if (items.some(opensAlert)) {
+        onAlertUploaded();
+      }
+      return readBatchOutcomes(result);
+    },
+    onDiscard: item => {
+      deadLetters.set(getKey(item), item);
+      deadLetters.limitSize(MAX_DEAD_LETTERS);
+      logRejection('deadLetters storage', deadLetters.syncStorage());
+    },
+  });
+
+  function enqueueCancellation(alertId: string): void {
+    queue.removeItems(item => isAction(item) && item.alertId === alertId);
+    const queuedEvent = queue.getItem(alertId);
+    if (queuedEvent && isEvent(queuedEvent)) {
+      queue.enqueueItem({
+        ...queuedEvent,
+        position: undefined,
+        cancelledAt: toIsoTime(clock.getTime()),
+      });
+    }
+    // Also needed for a queued event: an earlier attempt may have been stored.
+    queue.enqueueItem({alertId, action: 'cancel'});
+  }
+
+  return {...queue, enqueueCancellation};
+}
