@@ -37,7 +37,6 @@ export const CHARACTERISTICS = {
   model: createStandardAddress('180a', '2a24'),
   serial: createStandardAddress('180a', '2a25'),
   firmware: createStandardAddress('180a', '2a26'),
-  batteryLevel: createStandardAddress('180f', '2a19'),
   status: createVestAddress('0002'),
   event: createVestAddress('0003'),
   command: createVestAddress('0004'),
