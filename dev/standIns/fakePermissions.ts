@@ -6,7 +6,12 @@ import {
 } from '../../src/platform/permissions';
 
 /** The last two say how the user will answer the system prompt. */
-export type PermissionSetting = 'granted' | 'grantOnRequest' | 'blockOnRequest';
+export const PERMISSION_SETTINGS = [
+  'granted',
+  'grantOnRequest',
+  'blockOnRequest',
+] as const;
+type PermissionSetting = (typeof PERMISSION_SETTINGS)[number];
 
 type PermissionSettings = Record<PermissionName, PermissionSetting>;
 

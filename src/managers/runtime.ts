@@ -39,6 +39,8 @@ export interface Runtime {
   i18n: I18n;
   sessionManager: SessionManager;
   permissionManager: PermissionManager;
+  /** Resolves once stored state is loaded and the session is restored. */
+  startup: Promise<void>;
   /** Rechecks whatever can change while the app is in the background. */
   handleForeground: () => void;
   /** Ends all activity as the death of the process would, changing no state. */
@@ -130,6 +132,7 @@ export function startRuntime({
     i18n,
     sessionManager,
     permissionManager,
+    startup,
     handleForeground: () => {
       refreshDeviceState();
       sessionManager.getManagers()?.requestRefresh();
