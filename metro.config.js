@@ -1,3 +1,6 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines the address, and Metro's cache key ignores the environment.
+  cacheVersion: `apiUrl=${process.env.VESTLINE_API_URL}`,
+});

@@ -1,3 +1,5 @@
+import {GRADIENTS} from '../../src/theme';
+
 /** A shield with a plus, stroked in white on a square of side `size`. */
 export const LOGO = {
   size: 24,
@@ -8,7 +10,8 @@ export const LOGO = {
     'M12,8.8 V15.2 M8.8,12 H15.2',
 };
 
-export const GRADIENT = {top: '#2F398F', bottom: '#0F6DB6'};
+const [top, bottom] = GRADIENTS.standard.dark;
+export const GRADIENT = {top, bottom};
 
 /** File contents by path. */
 export type AssetFiles = Record<string, string | Uint8Array>;

@@ -2,5 +2,4 @@
     <string name="channel_alarm">Alarme</string>
     <string name="channel_updates">Meldungen zu Weste und Netzwerk</string>
     <string name="channel_status">Schutzstatus</string>
-    <string name="open_app">Vestline öffnen</string>
 </resources>

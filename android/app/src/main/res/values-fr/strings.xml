@@ -2,5 +2,4 @@
     <string name="channel_alarm">Alarmes</string>
     <string name="channel_updates">Nouvelles du gilet et du réseau</string>
     <string name="channel_status">État de la protection</string>
-    <string name="open_app">Ouvrir Vestline</string>
 </resources>

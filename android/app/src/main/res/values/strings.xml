@@ -3,5 +3,4 @@
     <string name="channel_alarm">Alarms</string>
     <string name="channel_updates">Vest and network updates</string>
     <string name="channel_status">Protection status</string>
-    <string name="open_app">Open Vestline</string>
 </resources>
