@@ -44,7 +44,7 @@ export interface Runtime {
   /** Rechecks whatever can change while the app is in the background. */
   handleForeground: () => void;
   /** Ends all activity as the death of the process would, changing no state. */
-  stopRuntime: () => void;
+  stopRuntime: () => Promise<void>;
 }
 
 export function startRuntime({
@@ -90,10 +90,10 @@ export function startRuntime({
   const sessionManager = createSessionManager(context);
   const permissionManager = createPermissionManager(context);
 
-  const startup = new Promise<void>(resolve => {
-    const persistor = persistStore(store, null, resolve);
-    context.addCleanup(() => persistor.pause());
-  }).then(sessionManager.restoreSession);
+  const persistor = persistStore(store);
+  const startup = new Promise<void>(resolve =>
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
+  ).then(sessionManager.restoreSession);
 
   async function handlePress(press: NotificationPress): Promise<void> {
     await startup;
@@ -137,6 +137,10 @@ export function startRuntime({
       refreshDeviceState();
       sessionManager.getManagers()?.requestRefresh();
     },
-    stopRuntime: context.closeScope,
+    stopRuntime: async () => {
+      persistor.pause();
+      context.closeScope();
+      await persistor.flush();
+    },
   };
 }

@@ -1,4 +1,5 @@
 export const notifications = {
+  openApp: 'Open Vestline',
   wearerAlert: {
     fall: 'Fall detected',
     sos: 'You asked for help',

@@ -80,12 +80,7 @@ export function startGuardianAlertManager(
         displayAlert(buildAlertNotification(context, alert, sound)),
       );
     } else if (alert.position && !previous?.hasPosition) {
-      showNotification(
-        context,
-        announcement.isSounding
-          ? buildAlertNotification(context, alert, 'alarm')
-          : buildPositionNotification(context, alert),
-      );
+      showNotification(context, buildPositionNotification(context, alert));
     }
     store.dispatch(storeAnnouncement({alertId: alert.id, announcement}));
   }
@@ -113,7 +108,13 @@ export function startGuardianAlertManager(
   }
 
   function markAlertSeen(alertId: string): void {
-    changeAnnouncement(alertId, {isSounding: false, isDisplayed: true});
+    const repeatCount =
+      selectAlerts(store.getState())[alertId]?.repeatCount ?? 0;
+    changeAnnouncement(alertId, {
+      isSounding: false,
+      isDisplayed: true,
+      repeatCount,
+    });
     removeNotification(context, alertId);
   }
 

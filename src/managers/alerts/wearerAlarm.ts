@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import {EMERGENCY_NUMBER} from '../../../domain/alert';
+import {selectLinks} from '../../core/serverData/selectors';
 import {
   isAlarmSounding,
   selectWearerAlerts,
@@ -16,6 +17,7 @@ import {formatAckNames} from './formatAckNames';
 /** Returns null for an alert that needs no notification. */
 function buildNotification(
   alert: WearerAlert,
+  hasNoGuardian: boolean,
   t: TFunction,
 ): LocalNotification | null {
   const {id, type, phase, serverAlert} = alert;
@@ -43,14 +45,12 @@ function buildNotification(
     : [];
   const actionIds: NotificationActionId[] =
     phase === 'countdown' ? ['cancelAlert', 'sendAlert'] : silenceActionIds;
-  const hasNoRecipient =
-    phase === 'sent' && serverAlert?.deliveries.length === 0;
   return {
     id,
     target,
     title: t(`notifications.wearerAlert.${type}`),
     body: t(
-      `notifications.wearerAlert.${hasNoRecipient ? 'noGuardian' : phase}`,
+      `notifications.wearerAlert.${hasNoGuardian ? 'noGuardian' : phase}`,
       {number: EMERGENCY_NUMBER},
     ),
     sound: isSounding ? 'alarm' : 'none',
@@ -65,8 +65,15 @@ function buildNotification(
 export function startWearerAlarm(context: SessionContext): void {
   const displayedJsonById = new Map<string, string>();
   context.watchState(selectWearerAlerts, alerts => {
+    const links = selectLinks(context.store.getState());
+    const hasNoGuardian =
+      links?.every(link => link.status !== 'active') ?? false;
     for (const alert of alerts) {
-      const notification = buildNotification(alert, context.i18n.t);
+      const notification = buildNotification(
+        alert,
+        hasNoGuardian,
+        context.i18n.t,
+      );
       const json = JSON.stringify(notification);
       if (json === displayedJsonById.get(alert.id)) {
         continue;

@@ -116,7 +116,7 @@ export function startWearerAlertManager(
     const position = await positionSource.requestFreshFix();
     if (hasPhase(alertId, 'countdown', 'sending', 'sent', 'acknowledged')) {
       if (position) {
-        eventQueue.enqueueItem({alertId, action: 'position', position});
+        eventQueue.enqueuePosition(alertId, position);
       }
       localAlerts.updateAlert(alertId, {
         position: position ?? fallback,

@@ -13,6 +13,7 @@ import {fetchServerData} from './fetchServerData';
 import {openPushGateway} from './pushRegistration';
 import type {SessionContext} from '../support/context';
 import {createRetryingTask} from '../support/retryingTask';
+import {createTimer} from '../support/timers';
 
 const RECOVERY_DELAY_MS = 2 * SECOND_MS;
 
@@ -29,6 +30,7 @@ export interface SyncManager {
  */
 export function startSyncManager(context: SessionContext): SyncManager {
   const {store, clock, network, account, addCleanup} = context;
+  const recoveryTimer = createTimer(clock);
   const emitter = createNanoEvents<{
     event: (event: SocketEvent) => void;
     alert: (alert: Alert) => void;
@@ -83,7 +85,7 @@ export function startSyncManager(context: SessionContext): SyncManager {
   // A request can fail while the socket stays connected.
   context.watchState(selectIsServerReachable, isReachable => {
     if (isReachable === false) {
-      clock.scheduleTimeout(requestRefresh, RECOVERY_DELAY_MS);
+      recoveryTimer.startTimer(requestRefresh, RECOVERY_DELAY_MS);
     }
   });
   requestRefresh();

@@ -1,5 +1,6 @@
 import {isAlertType} from '../../../domain/alert';
 import {MAX_EVENTS_PER_BATCH, type EventInput} from '../../../domain/event';
+import type {Position} from '../../../domain/position';
 import {toIsoTime} from '../../../domain/time';
 import {alertsApi, type AlertAction} from '../../services/alerts.api';
 import {UNTRACKED_MUTATION} from '../../services/api';
@@ -19,6 +20,7 @@ export interface EventQueue extends Pick<
   UploadQueue<QueueItem>,
   'enqueueItem' | 'getItemCount' | 'persistQueue'
 > {
+  enqueuePosition: (alertId: string, position: Position) => void;
   enqueueCancellation: (alertId: string) => void;
 }
 
@@ -81,19 +83,30 @@ export function createEventQueue(
     },
   });
 
-  function enqueueCancellation(alertId: string): void {
-    queue.removeItems(item => isAction(item) && item.alertId === alertId);
-    const queuedEvent = queue.getItem(alertId);
+  /** Its callers also queue an action: an earlier attempt may have been stored. */
+  function amendQueuedEvent(
+    eventId: string,
+    changes: Partial<EventInput>,
+  ): void {
+    const queuedEvent = queue.getItem(eventId);
     if (queuedEvent && isEvent(queuedEvent)) {
-      queue.enqueueItem({
-        ...queuedEvent,
+      queue.enqueueItem({...queuedEvent, ...changes});
+    }
+  }
+
+  return {
+    ...queue,
+    enqueuePosition: (alertId, position) => {
+      amendQueuedEvent(alertId, {position});
+      queue.enqueueItem({alertId, action: 'position', position});
+    },
+    enqueueCancellation: alertId => {
+      queue.removeItems(item => isAction(item) && item.alertId === alertId);
+      amendQueuedEvent(alertId, {
         position: undefined,
         cancelledAt: toIsoTime(clock.getTime()),
       });
-    }
-    // Also needed for a queued event: an earlier attempt may have been stored.
-    queue.enqueueItem({alertId, action: 'cancel'});
-  }
-
-  return {...queue, enqueueCancellation};
+      queue.enqueueItem({alertId, action: 'cancel'});
+    },
+  };
 }
