@@ -1,0 +1,15 @@
+import {activityQuerySchema} from '../../domain/schemas/query';
+import {parseInput} from '../http/apiError';
+import {handleAsUser, type UserRoute} from '../http/route';
+import {getActivity} from './service';
+
+export const activityRoutes: UserRoute[] = [
+  {
+    method: 'get',
+    path: '/activity',
+    access: 'user',
+    handle: handleAsUser((tx, {query}) =>
+      getActivity(tx, parseInput(activityQuerySchema, query).wearerId),
+    ),
+  },
+];

@@ -1,0 +1,73 @@
+import type {Logger} from 'pino';
+import type {CancelTimeout, Clock} from '../../domain/clock';
+import type {IsoTime} from '../../domain/time';
+import {createBatcher} from './batcher';
+
+export interface Job {
+  /** Starts a run after the one in progress, and schedules the next. Never rejects. */
+  runNow: () => Promise<void>;
+  stop: () => Promise<void>;
+}
+
+interface JobDefinition {
+  name: string;
+  /** The longest time between the starts of two runs. */
+  intervalMs: number;
+  /** Can return an earlier time for the next run. */
+  run: () => Promise<IsoTime | null | void>;
+}
+
+/** Recurring work whose runs never overlap. The first `runNow` starts it. */
+export function createJob(
+  {clock, logger}: {clock: Clock; logger: Logger},
+  {name, intervalMs, run}: JobDefinition,
+): Job {
+  let cancelTimeout: CancelTimeout | undefined;
+  let isStopped = false;
+  let isFailing = false;
+
+  /** Returns the requested time of the next run. Consecutive failures are logged once. */
+  async function runAndLog(): Promise<number> {
+    try {
+      const dueAt = await run();
+      if (isFailing) {
+        logger.info({job: name}, 'Job recovered');
+      }
+      isFailing = false;
+      return dueAt ? Date.parse(dueAt) : Infinity;
+    } catch (error) {
+      if (!isFailing) {
+        logger.error({job: name, error}, 'Job failed');
+      }
+      isFailing = true;
+      return Infinity;
+    }
+  }
+
+  const runNow: () => Promise<void> = createBatcher<void, void>(async () => {
+    cancelTimeout?.();
+    if (isStopped) {
+      return;
+    }
+    const intervalEndMs = clock.getTime() + intervalMs;
+    const delayMs =
+      Math.min(intervalEndMs, await runAndLog()) - clock.getTime();
+    if (delayMs > 0) {
+      // `intervalMs` bounds the delay if the system clock stepped back during the run.
+      cancelTimeout = clock.scheduleTimeout(
+        () => void runNow(),
+        Math.min(delayMs, intervalMs),
+      );
+    } else {
+      void runNow();
+    }
+  });
+
+  return {
+    runNow,
+    stop: () => {
+      isStopped = true;
+      return runNow();
+    },
+  };
+}

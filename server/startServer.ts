@@ -1,0 +1,111 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+import {createAlertScheduler} from './alerts/scheduler';
+import {createAlertSender} from './alerts/send';
+import {createTokenCodec} from './auth/tokens';
+import {createServerContext, type ContextOptions} from './context';
+import {closePools} from './db/pool';
+import {createExpressApp} from './http/app';
+import type {ApiContext} from './http/route';
+import {
+  createHttpServer,
+  drainConnections,
+  isTransportAllowed,
+  type Transport,
+} from './http/transport';
+import {createQuotas} from './rateLimits/quotas';
+import {createPeerListener} from './realtime/peers';
+import {trackPresence} from './realtime/presence';
+import {
+  authenticateSockets,
+  createSessionCheck,
+} from './realtime/socketSessions';
+import {createPurgeJob} from './retention/purge';
+import type {Job} from './scheduling/job';
+import {createOutageMonitor} from './vests/outageMonitor';
+
+export interface ListenOptions {
+  jwtSecret: string;
+  host: string;
+  /** 0 selects a free port. */
+  port: number;
+  transport: Transport;
+}
+
+interface RunningServer {
+  port: number;
+  /** Runs each recurring job once at the clock's current time. */
+  runDueJobs: () => Promise<void>;
+  /** Finishes the requests in progress, then releases every resource. */
+  stop: () => Promise<void>;
+}
+
+async function createApiContext(
+  options: ContextOptions,
+  jwtSecret: string,
+): Promise<ApiContext> {
+  const context = await createServerContext(options);
+  return {
+    ...context,
+    tokens: await createTokenCodec(jwtSecret, context.clock),
+    quotas: createQuotas(context.pools.requests),
+    sendAlert: createAlertSender(context),
+    alertScheduler: createAlertScheduler(context),
+  };
+}
+
+function createJobs(context: ApiContext): Job[] {
+  const sessionCheck = createSessionCheck(context);
+  return [
+    createPeerListener(context, sessionCheck.runNow),
+    context.alertScheduler,
+    context.broadcaster.recoveryJob,
+    createOutageMonitor(context),
+    ...context.outboxWorkers,
+    sessionCheck,
+    trackPresence(context),
+    createPurgeJob(context),
+  ];
+}
+
+export async function startServer({
+  jwtSecret,
+  host,
+  port,
+  transport,
+  ...contextOptions
+}: ContextOptions & ListenOptions): Promise<RunningServer> {
+  const context = await createApiContext(contextOptions, jwtSecret);
+  const jobs = createJobs(context);
+  const httpServer = createHttpServer(
+    createExpressApp(context, transport),
+    transport,
+  );
+  authenticateSockets(context);
+  context.io.attach(httpServer, {
+    allowRequest: (request, respond) =>
+      respond('tls_required', isTransportAllowed(request, transport)),
+  });
+
+  async function runDueJobs(): Promise<void> {
+    for (const job of jobs) {
+      await job.runNow();
+    }
+  }
+
+  async function stop(): Promise<void> {
+    // Closing the Socket.IO server closes `httpServer` too.
+    await drainConnections(httpServer, context.io.close());
+    await Promise.all(jobs.map(job => job.stop()));
+    await closePools(context.pools);
+  }
+
+  try {
+    await runDueJobs();
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return {port: (httpServer.address() as AddressInfo).port, runDueJobs, stop};
+}

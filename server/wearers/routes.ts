@@ -1,0 +1,17 @@
+import {handleAsUser, parseId, type UserRoute} from '../http/route';
+import {getWearer, listWearers} from './service';
+
+export const wearerRoutes: UserRoute[] = [
+  {
+    method: 'get',
+    path: '/wearers',
+    access: 'guardian',
+    handle: handleAsUser(tx => listWearers(tx, null)),
+  },
+  {
+    method: 'get',
+    path: '/wearers/:id',
+    access: 'guardian',
+    handle: handleAsUser((tx, {params}) => getWearer(tx, parseId(params))),
+  },
+];

@@ -1,0 +1,69 @@
+import {createLogger} from '../../../server/logger';
+import {startServer} from '../../../server/startServer';
+import {createFakeClock} from '../fakeClock';
+import {createTestDatabase} from './testDatabase';
+
+export const TEST_JWT_SECRET = 'test-secret-of-at-least-32-characters';
+export const TEST_ENCRYPTION_KEY = Buffer.alloc(32, 1);
+
+/**
+ * Starts the real server in this process, on plain HTTP and a free port. Without
+ * `database` it creates one, which `close` drops.
+ */
+export async function startTestServer({
+  database = undefined,
+  clock = createFakeClock(),
+  ...overrides
+} = {}) {
+  const serverDatabase = database ?? (await createTestDatabase());
+  const logLines = [];
+  const options = {
+    databaseUrl: serverDatabase.url,
+    encryptionKeys: [TEST_ENCRYPTION_KEY],
+    jwtSecret: TEST_JWT_SECRET,
+    clock,
+    logger: createLogger('warn', {write: line => logLines.push(line)}),
+    channels: {},
+    host: '127.0.0.1',
+    port: 0,
+    transport: {allowsPlainHttp: true, trustedProxyCount: 1},
+    ...overrides,
+  };
+  let runningServer = await startServer(options);
+  const {port} = runningServer;
+
+  async function stop() {
+    const stoppingServer = runningServer;
+    runningServer = undefined;
+    await stoppingServer?.stop();
+  }
+
+  /** Starts a stopped server again, on the same port and database. */
+  async function start() {
+    runningServer = await startServer({...options, port});
+  }
+
+  return {
+    url: `http://127.0.0.1:${port}`,
+    clock,
+    database: serverDatabase,
+    /** The warnings and errors logged so far, as JSON text. */
+    logLines,
+    stop,
+    start,
+    restart: () => stop().then(start),
+    /** Resolves once every deadline up to the clock's time has been processed. */
+    runDueJobs: async () => runningServer?.runDueJobs(),
+    /** Advances the fake clock, then waits like `runDueJobs`. */
+    advanceTime: async durationMs => {
+      await clock.advanceTime(durationMs);
+      await runningServer?.runDueJobs();
+    },
+    close: async () => {
+      await stop();
+      if (!database) {
+        await serverDatabase.drop();
+      }
+    },
+  };
+}
