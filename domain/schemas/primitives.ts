@@ -70,7 +70,7 @@ export function allowEmpty(
     .transform((text: unknown) => (text === '' ? null : text));
 }
 
-export function createEnumSchema<Value extends string>(
+export function createEnumSchema<const Value extends string>(
   values: readonly Value[],
 ): StringSchema<Value | undefined> {
   return createStringSchema().oneOf(values, 'invalid_value');
