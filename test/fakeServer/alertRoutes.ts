@@ -1,11 +1,16 @@
-import {COUNTDOWN_MS, isAlertActive} from '../../domain/alert';
+import {isAlertActive} from '../../domain/alert';
+import {getCountdownEnd} from '../../domain/alertSchedule';
+import {
+  acceptsPosition,
+  checkResolution,
+  hasAckFrom,
+} from '../../domain/alertTransitions';
 import {
   alertPositionSchema,
   alertResolutionSchema,
 } from '../../domain/schemas/upload';
-import {toIsoTime} from '../../domain/time';
 import {isHeightModel} from '../../domain/vestModels';
-import {parseInput, throwApiError} from './database';
+import {parseInput, throwApiError, throwIfRefused} from './database';
 
 function updateAlert(database, alert, eventName, changes) {
   const wearerId = alert.wearer.id;
@@ -43,22 +48,20 @@ function resolveAlert({database, user: {id, displayName}}, alert, outcome) {
   }
 }
 
-const hasAcknowledged = (alert, user) =>
-  alert.acks.some(ack => ack.guardianId === user.id);
-
 export function openAlert(
   request,
   {id, type, occurredAt, cancelledAt, position = null, dropHeightM = null},
 ) {
   const {database, user} = request;
-  const deadlineMs = Date.parse(occurredAt) + COUNTDOWN_MS[type];
+  const countdownEndsAt = getCountdownEnd({type, occurredAt});
+  const deadlineMs = Date.parse(countdownEndsAt);
   const alert = {
     id,
     type,
     state: cancelledAt ? 'cancelled' : 'countdown',
     wearer: database.getContact(user.id),
     occurredAt,
-    countdownEndsAt: toIsoTime(deadlineMs),
+    countdownEndsAt,
     sentAt: null,
     remindedAt: null,
     resolvedAt: null,
@@ -111,7 +114,7 @@ export const alertRoutes = {
   'PUT /alerts/:id/position wearer': createAlertRoute(
     ({database, body}, alert) => {
       const {position} = parseInput(alertPositionSchema, body);
-      if (alert.state !== 'cancelled') {
+      if (acceptsPosition(alert, position)) {
         updateAlert(database, alert, 'alert:update', {position});
       }
     },
@@ -126,7 +129,7 @@ export const alertRoutes = {
   ),
   'POST /alerts/:id/ack guardian': createAlertRoute(
     ({database, user}, alert) => {
-      if (isAlertActive(alert) && !hasAcknowledged(alert, user)) {
+      if (isAlertActive(alert) && !hasAckFrom(alert, user.id)) {
         alert.receipts[user.id] ??= database.getTime();
         alert.acks.push({
           guardianId: user.id,
@@ -145,16 +148,7 @@ export const alertRoutes = {
   ),
   'POST /alerts/:id/resolve': createAlertRoute((request, alert) => {
     const {outcome} = parseInput(alertResolutionSchema, request.body);
-    if (!alert.sentAt) {
-      throwApiError('conflict');
-    }
-    if (
-      isAlertActive(alert) &&
-      request.user.role === 'guardian' &&
-      !hasAcknowledged(alert, request.user)
-    ) {
-      throwApiError('forbidden');
-    }
+    throwIfRefused(checkResolution(alert, request.user.id));
     resolveAlert(request, alert, outcome);
   }),
 };

@@ -9,6 +9,12 @@ export function throwApiError(code, details = {}) {
   });
 }
 
+export function throwIfRefused(refusal) {
+  if (refusal) {
+    throwApiError(refusal.code, refusal);
+  }
+}
+
 export function parseInput(schema, input) {
   const {isValid, value, ...failure} = validateInput(schema, input);
   return isValid ? value : throwApiError('invalid_input', failure);

@@ -56,7 +56,7 @@ export function createFakeServer(clock) {
 
   async function answerRequest(config) {
     try {
-      const body = routeRequest(database, config);
+      const body = await routeRequest(database, config);
       return {
         status: body ? 200 : 204,
         data: JSON.stringify(body) ?? '',

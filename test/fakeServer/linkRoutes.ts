@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
+import {checkLinkUpdate} from '../../domain/linkTransitions';
 import {linkRequestSchema, linkUpdateSchema} from '../../domain/schemas/link';
 import {
   WEARER_CODE_ALPHABET,
   WEARER_CODE_LENGTH,
 } from '../../domain/wearerCode';
-import {parseInput, throwApiError} from './database';
+import {parseInput, throwApiError, throwIfRefused} from './database';
 
 function regenerateCode({database, user}) {
   const bytes = crypto.getRandomValues(new Uint8Array(WEARER_CODE_LENGTH));
@@ -59,12 +60,7 @@ export const linkRoutes = {
     const link =
       listOpenLinks(database, user).find(candidate => candidate.id === id) ??
       throwApiError('not_found');
-    if (
-      user.role === 'guardian' &&
-      Object.values(changes).some(value => value !== 'removed')
-    ) {
-      throwApiError('forbidden');
-    }
+    throwIfRefused(checkLinkUpdate(link, changes, user.role));
     database.updateLink(link, changes);
     return database.serializeLink(link, user.id);
   },

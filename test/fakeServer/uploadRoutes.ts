@@ -8,27 +8,20 @@ import {
   fixSchema,
   vestUploadSchema,
 } from '../../domain/schemas/upload';
-import {validateInput} from '../../domain/schemas/validation';
-import {toIsoTime} from '../../domain/time';
+import {createTimeConverter} from '../../domain/timeConversion';
+import {processBatch} from '../../domain/uploadBatch';
 import {openAlert} from './alertRoutes';
 import {parseInput, throwApiError} from './database';
 
 const toServerTime = ({database, body}, phoneTime) =>
-  toIsoTime(
-    database.clock.getTime() -
-      Math.max(0, Date.parse(body.clientSentAt) - Date.parse(phoneTime)),
+  createTimeConverter(body.clientSentAt, database.clock.getTime()).convertTime(
+    phoneTime,
   );
 
-const answerBatch = (items, schema, storeItem) => ({
-  results: items.map(item => {
-    const {isValid, value, message} = validateInput(schema, item);
-    return {
-      id: item?.id,
-      status: isValid ? storeItem(value) : 'rejected',
-      message,
-    };
-  }),
-});
+const answerBatch = (items, schema, storeItem) =>
+  processBatch(schema, items, async validItems =>
+    validItems.map(item => ({id: item.id, status: storeItem(item)})),
+  );
 
 function storeEvent(request, input) {
   const {database, user} = request;
