@@ -97,7 +97,13 @@ describe.each([
       createdAt: getTime(),
     });
     expect(
-      await getErrorCode(createAccount(server.network, 'wearer', wearer.login)),
+      await getErrorCode(
+        wearer.callApi('POST /auth/signup', {
+          ...wearer.user,
+          ...wearer.login,
+          consent: true,
+        }),
+      ),
     ).toBe('email_taken');
 
     await linkAccounts(wearer, guardian);
