@@ -21,18 +21,9 @@ async function restorePhone(): Promise<void> {
   }
 }
 
-/** A user changes system settings outside the app, and then returns to it. */
-function applySystemSettings(): void {
-  document.body.style.setProperty(
-    '--font-scale',
-    String(phone.settings.getState().fontScale),
-  );
-  runtime.handleForeground();
-}
-
-phone.settings.subscribe(applySystemSettings);
-phone.permissions.state.subscribe(applySystemSettings);
-applySystemSettings();
+// A user changes system settings outside the app, and then returns to it.
+phone.settings.subscribe(runtime.handleForeground);
+phone.permissions.state.subscribe(runtime.handleForeground);
 window.simulator = {
   phone,
   signIn: login => signInTestAccount(runtime, phone, login),

@@ -69,8 +69,3 @@ body {
   color: #0060af;
   font-family: Poppins-SemiBold;
 }
-
-/* A phone scales every Text and TextInput by its text size, except for icons. */
-[dir='auto']:not([style*='Lucide']) {
-  zoom: var(--font-scale);
-}

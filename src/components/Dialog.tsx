@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {COLORS, RADII, SPACING} from '../theme';
+import {AppText} from './AppText';
+import {Button} from './Button';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  dismissLabel?: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. Modal moves the focus into it and back. */
+export function Dialog({
+  title,
+  message,
+  dismissLabel,
+  onDismiss,
+  children,
+}: DialogProps): ReactNode {
+  const {t} = useTranslation();
+  const {top, bottom} = useSafeAreaInsets();
+  const navigation = useNavigation();
+  // A Modal covers every screen, including a countdown that opens after it.
+  useEffect(
+    () => navigation.addListener('blur', onDismiss),
+    [navigation, onDismiss],
+  );
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}>
+      <View style={[styles.scrim, {paddingTop: top, paddingBottom: bottom}]}>
+        <View style={styles.dialog} onAccessibilityEscape={onDismiss}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText>{message}</AppText>}
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>
+            <Button
+              variant="secondary"
+              label={dismissLabel ?? t('common.cancel')}
+              onPress={onDismiss}
+            />
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {flex: 1, justifyContent: 'center', backgroundColor: COLORS.scrim},
+  dialog: {
+    flexShrink: 1,
+    margin: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.white,
+    overflow: 'hidden',
+  },
+  content: {gap: SPACING.md, padding: SPACING.lg, paddingBottom: 0},
+  footer: {padding: SPACING.lg, paddingTop: SPACING.md},
+});

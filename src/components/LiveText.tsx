@@ -1,0 +1,19 @@
+import {useEffect, type ReactNode} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AppText, type AppTextProps} from './AppText';
+
+/** Text that a screen reader speaks when it appears and when it changes. */
+export function LiveText(props: AppTextProps & {children: string}): ReactNode {
+  const text = props.children;
+  // iOS has no live regions, and on Android the role alone does not create one.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  return (
+    <View role="alert" style={styles.region}>
+      <AppText {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  region: {flexShrink: 1, maxWidth: '100%'},
+});

@@ -1,0 +1,67 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {CircularProgress} from 'react-native-circular-progress';
+import {COLORS} from '../theme';
+import {AppText} from './AppText';
+
+const RIM_WIDTH = 8;
+const RING_WIDTH = 13;
+
+export interface RingGaugeProps {
+  /** From 0 to 1. */
+  fraction: number;
+  color: string;
+  value: string;
+  caption: string;
+}
+
+/** Its text is sized by `size`, since it must fit in the centre. */
+export function RingGauge({
+  fraction,
+  color,
+  value,
+  caption,
+  size,
+}: RingGaugeProps & {size: number}): ReactNode {
+  const centerSize = size - 2 * (RIM_WIDTH + RING_WIDTH);
+  const valueSize = centerSize * (value.length > 2 ? 0.25 : 0.38);
+  const fittedSize = Math.min(valueSize, (centerSize * 1.6) / value.length);
+  const captionSize = Math.min(20, centerSize * 0.15);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${value} ${caption}`}
+      style={[styles.rim, {borderRadius: size / 2}]}>
+      <CircularProgress
+        size={size - 2 * RIM_WIDTH}
+        width={RING_WIDTH}
+        fill={fraction * 100}
+        rotation={0}
+        tintColor={color}
+        backgroundColor={COLORS.divider}
+        childrenContainerStyle={styles.center}>
+        {() => (
+          <>
+            <AppText
+              variant="strong"
+              color={COLORS.white}
+              style={{fontSize: fittedSize, lineHeight: fittedSize * 1.2}}>
+              {value}
+            </AppText>
+            <AppText
+              color={COLORS.white}
+              style={{fontSize: captionSize, lineHeight: captionSize * 1.4}}>
+              {caption}
+            </AppText>
+          </>
+        )}
+      </CircularProgress>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rim: {alignSelf: 'center', padding: RIM_WIDTH, backgroundColor: COLORS.white},
+  center: {backgroundColor: COLORS.text},
+});

@@ -1,0 +1,20 @@
+export const home = {
+  title: 'Home',
+  needHelp: 'I need help',
+  shared: 'Shared',
+  notShared: 'Not shared',
+  locationDenied: 'Not allowed',
+  guardians: 'Guardians',
+  guardianCount_one: '{{count}} active',
+  guardianCount_other: '{{count}} active',
+  requestCount_one: '{{count}} request waiting',
+  requestCount_other: '{{count}} requests waiting',
+  latestEvent: 'Latest event',
+  eventSummary: '{{event}}, {{time}}',
+  none: 'None yet',
+  openAlert: {
+    fall: 'Your fall alert is open',
+    sos: 'Your request for help is open',
+    test: 'A test alert is open',
+  },
+};

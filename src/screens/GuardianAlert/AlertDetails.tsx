@@ -1,0 +1,138 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EMERGENCY_NUMBER,
+  isAlertActive,
+  isEmergency,
+  type Alert,
+} from '../../../domain/alert';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {MenuRow} from '../../components/MenuRow';
+import {Notice} from '../../components/Notice';
+import {TitleHero} from '../../components/TitleHero';
+import {selectHasAcknowledged} from '../../core/urgentAlerts';
+import {useRefresh} from '../../hooks/useRefresh';
+import {useAppSelector} from '../../hooks/useStore';
+import {useTimeFormat} from '../../hooks/useTimeFormat';
+import {useAppNavigation} from '../../navigation/routes';
+import {COLORS} from '../../theme';
+import {HomeButton} from '../shared/HomeButton';
+import {PositionCard} from '../shared/PositionCard';
+import {ProblemNotices} from '../shared/ProblemNotice';
+import {Screen} from '../shared/Screen';
+import {AcknowledgeActions} from './AcknowledgeActions';
+import {ResponseCard} from './ResponseCard';
+
+function HarnessWarning({dropHeightM}: Pick<Alert, 'dropHeightM'>): ReactNode {
+  const {t, i18n} = useTranslation();
+  const height = dropHeightM?.toLocaleString(i18n.language, {
+    maximumFractionDigits: 1,
+  });
+  return (
+    <Notice
+      tone="warning"
+      title={t('notifications.guardianAlert.harness')}
+      message={
+        height
+          ? t('guardianAlert.harnessWithHeight', {
+              height,
+              number: EMERGENCY_NUMBER,
+            })
+          : t('guardianAlert.harness', {number: EMERGENCY_NUMBER})
+      }
+    />
+  );
+}
+
+function ResolutionCard({alert}: {alert: Alert}): ReactNode {
+  const {t} = useTranslation();
+  const {formatDateTime} = useTimeFormat();
+  const {type, outcome, resolvedBy, resolvedAt} = alert;
+  const time = formatDateTime(resolvedAt ?? alert.occurredAt);
+  return (
+    <Card>
+      <EmptyState
+        icon="check"
+        tone="success"
+        title={t(
+          `guardianAlert.outcomes.${type === 'test' ? type : (outcome ?? 'unknown')}`,
+        )}
+        message={
+          resolvedBy
+            ? t('guardianAlert.resolvedBy', {
+                name: resolvedBy.displayName,
+                time,
+              })
+            : t('guardianAlert.resolved', {time})
+        }
+      />
+      <HomeButton />
+    </Card>
+  );
+}
+
+export function AlertDetails({alert}: {alert: Alert}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {formatDateTime, formatAge} = useTimeFormat();
+  const {type, wearer, occurredAt, position, emergencyNote} = alert;
+  const name = wearer.displayName;
+  const isUrgent = isEmergency(alert);
+  const canAcknowledge = useAppSelector(
+    state => isAlertActive(alert) && !selectHasAcknowledged(state, alert),
+  );
+  return (
+    <Screen
+      title={t(`alert.titles.${type}`)}
+      gradient={isUrgent ? 'alarm' : 'standard'}
+      refresh={useRefresh()}
+      hero={
+        <TitleHero
+          title={t(`notifications.guardianAlert.${type}`, {name})}
+          subtitle={`${formatDateTime(occurredAt)} · ${formatAge(occurredAt)}`}
+        />
+      }
+      footer={canAcknowledge && <AcknowledgeActions alert={alert} />}>
+      {!isAlertActive(alert) && <ResolutionCard alert={alert} />}
+      {isAlertActive(alert) && !isUrgent && (
+        <Notice tone="info" title={t('guardianAlert.testNotice')} />
+      )}
+      {isUrgent && alert.harnessRisk && (
+        <HarnessWarning dropHeightM={alert.dropHeightM} />
+      )}
+      {position && (
+        <PositionCard
+          position={position}
+          wearerName={name}
+          markerColor={COLORS.danger}
+        />
+      )}
+      {isUrgent && !position && (
+        <Notice
+          tone="warning"
+          icon="map-pin-off"
+          title={t('location.unavailable')}
+          message={t('guardianAlert.noPosition')}
+        />
+      )}
+      {emergencyNote !== null && (
+        <Card title={t('settings.emergencyNote.title')}>
+          <AppText selectable>{emergencyNote}</AppText>
+        </Card>
+      )}
+      <ResponseCard alert={alert} />
+      <ProblemNotices problems={['offline']} />
+      <Card>
+        <MenuRow
+          icon="user"
+          label={t('guardianAlert.openWearer', {name})}
+          onPress={() =>
+            navigation.navigate('WearerDetail', {wearerId: wearer.id})
+          }
+        />
+      </Card>
+    </Screen>
+  );
+}

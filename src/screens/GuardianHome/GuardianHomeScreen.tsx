@@ -1,0 +1,136 @@
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
+import type {Wearer} from '../../../domain/wearer';
+import {
+  countWearers,
+  filterWearers,
+  sortWearers,
+} from '../../../domain/wearerList';
+import {Button} from '../../components/Button';
+import {CardSegment} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {GaugeHero, GaugeSpacer} from '../../components/GaugeHero';
+import {
+  selectActiveAlerts,
+  selectWearers,
+} from '../../core/serverData/selectors';
+import {selectWearerEmergency} from '../../core/urgentAlerts';
+import {useRefresh} from '../../hooks/useRefresh';
+import {useAppSelector} from '../../hooks/useStore';
+import type {RouteProps} from '../../navigation/routes';
+import {COLORS} from '../../theme';
+import {useLayout} from '../../theme/layout';
+import {AlertNotice} from '../shared/AlertNotice';
+import {HomeMenu} from '../shared/HomeMenu';
+import {ServerDataLoadState} from '../shared/LoadState';
+import {UrgentProblemNotices} from '../shared/ProblemNotice';
+import {ListScreen} from '../shared/Screen';
+import {StatusLine} from '../shared/StatusLine';
+import {PendingRequestsCard} from './PendingRequestsCard';
+import {NO_FILTER, WearerFilters} from './WearerFilters';
+import {WearerRow} from './WearerRow';
+
+const MAX_WEARERS_WITHOUT_FILTERS = 5;
+
+function renderWearer({item}: {item: Wearer}): ReactElement {
+  return <WearerRow wearer={item} />;
+}
+
+function SummaryHero({wearers}: {wearers: Wearer[]}): ReactNode {
+  const {t} = useTranslation();
+  const {alertCount, warningCount, okCount} = countWearers(wearers);
+  return (
+    <GaugeHero
+      gauge={{
+        fraction: okCount / wearers.length,
+        color: COLORS.successRing,
+        value: t('wearers.okShare', {okCount, totalCount: wearers.length}),
+        caption: t('wearers.okCaption', {count: okCount}),
+      }}
+      leftFigure={{
+        value: String(alertCount),
+        label: t('wearers.alertCaption', {count: alertCount}),
+      }}
+      rightFigure={{value: String(warningCount), label: t('wearers.toCheck')}}
+    />
+  );
+}
+
+/** Shows the alerts that no row shows: tests, earlier ones and filtered ones. */
+function UnlistedAlerts({listedWearers}: {listedWearers: Wearer[]}): ReactNode {
+  const alerts = useAppSelector(
+    state =>
+      selectActiveAlerts(state).filter(
+        alert =>
+          alert !== selectWearerEmergency(state, alert.wearer.id) ||
+          !listedWearers.some(({id}) => id === alert.wearer.id),
+      ),
+    shallowEqual,
+  );
+  return alerts.map(alert => <AlertNotice key={alert.id} alert={alert} />);
+}
+
+export function GuardianHomeScreen({
+  navigation,
+}: RouteProps<'Home'>): ReactNode {
+  const {t, i18n} = useTranslation();
+  const {isCompact} = useLayout();
+  const storedWearers = useAppSelector(selectWearers);
+  const wearers = useMemo(
+    () => sortWearers(storedWearers ?? [], i18n.language),
+    [storedWearers, i18n.language],
+  );
+  const [filter, setFilter] = useState(NO_FILTER);
+  const hasWearers = wearers.length > 0;
+  const hasFilters = wearers.length > MAX_WEARERS_WITHOUT_FILTERS;
+  const listedWearers = hasFilters ? filterWearers(wearers, filter) : wearers;
+  const joinAction = {
+    icon: 'user-plus',
+    onPress: () => navigation.navigate('Join'),
+  } as const;
+  const menu = (
+    <HomeMenu roleTiles={[{...joinAction, label: t('join.open')}]} />
+  );
+
+  return (
+    <ListScreen
+      title={t('home.title')}
+      refresh={useRefresh()}
+      hero={hasWearers && <SummaryHero wearers={wearers} />}
+      footer={!isCompact && menu}
+      items={listedWearers}
+      renderItem={renderWearer}
+      listHeader={
+        <CardSegment position="top">
+          {hasWearers && <GaugeSpacer />}
+          <StatusLine />
+          <UrgentProblemNotices />
+          {hasFilters && <WearerFilters filter={filter} onChange={setFilter} />}
+          <UnlistedAlerts listedWearers={listedWearers} />
+        </CardSegment>
+      }
+      listFooter={
+        <>
+          <CardSegment position="bottom">
+            {!storedWearers && <ServerDataLoadState />}
+            {storedWearers && listedWearers.length === 0 && (
+              <EmptyState
+                icon={hasWearers ? 'search' : 'users'}
+                title={t(`wearers.${hasWearers ? 'noMatch' : 'empty'}.title`)}
+                message={t(
+                  `wearers.${hasWearers ? 'noMatch' : 'empty'}.message`,
+                )}
+              />
+            )}
+            {storedWearers?.length === 0 && (
+              <Button {...joinAction} label={t('join.title')} />
+            )}
+          </CardSegment>
+          <PendingRequestsCard />
+          {isCompact && menu}
+        </>
+      }
+    />
+  );
+}

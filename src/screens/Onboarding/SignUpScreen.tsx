@@ -1,0 +1,97 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {signUpSchema} from '../../../domain/schemas/account';
+import {ROLES} from '../../../domain/user';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {ChoiceRow} from '../../components/ChoiceRow';
+import {FieldError} from '../../components/FieldError';
+import {RadioGroup} from '../../components/RadioGroup';
+import {useForm} from '../../hooks/useForm';
+import {usePhoneNormalizer} from '../../hooks/usePhoneNormalizer';
+import {useRuntime} from '../../hooks/useRuntime';
+import type {RouteProps} from '../../navigation/routes';
+import {useSignUpMutation} from '../../services/auth.api';
+import {Form} from '../shared/Form';
+import {FormField} from '../shared/FormField';
+import {ProfileFields} from '../shared/ProfileFields';
+import {Screen} from '../shared/Screen';
+import {LeafCard} from './SignInLayout';
+
+export function SignUpScreen({navigation}: RouteProps<'SignUp'>): ReactNode {
+  const {t, i18n} = useTranslation();
+  const {sessionManager, platform} = useRuntime();
+  const normalizePhone = usePhoneNormalizer();
+  const [signUp] = useSignUpMutation();
+  const form = useForm({
+    schema: signUpSchema,
+    initialValues: {
+      displayName: '',
+      phone: '',
+      email: '',
+      password: '',
+      role: '',
+      consent: false,
+    },
+    prepareInput: values => ({
+      ...values,
+      phone: normalizePhone(values.phone),
+      language: i18n.language,
+      timeZone: platform.device.getTimeZone(),
+    }),
+    onSubmit: async input =>
+      sessionManager.signIn(await signUp(input).unwrap(), {isNewAccount: true}),
+  });
+
+  return (
+    <Screen title={t('onboarding.signUp.title')}>
+      <LeafCard>
+        <Form form={form} submitLabel={t('onboarding.signUp.submit')}>
+          <ProfileFields form={form} />
+          <FormField
+            form={form}
+            name="email"
+            kind="email"
+            label={t('fields.email')}
+          />
+          <FormField
+            form={form}
+            name="password"
+            kind="newPassword"
+            label={t('fields.password')}
+          />
+          <AppText variant="strong">{t('onboarding.signUp.role')}</AppText>
+          <RadioGroup
+            label={t('onboarding.signUp.role')}
+            options={ROLES.map(role => ({
+              value: role,
+              label: t(`onboarding.roles.${role}.label`),
+              description: t(`onboarding.roles.${role}.description`),
+            }))}
+            value={form.values.role}
+            onChange={role => form.setValue('role', role)}
+          />
+          <FieldError
+            message={
+              form.getError('role') && t('onboarding.signUp.roleRequired')
+            }
+          />
+          <AppText variant="small">{t('onboarding.signUp.roleHint')}</AppText>
+          <Button
+            variant="link"
+            label={t('onboarding.signUp.readTerms')}
+            icon="file-text"
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <ChoiceRow
+            role="checkbox"
+            label={t('onboarding.signUp.consent')}
+            isChecked={form.values.consent}
+            onPress={() => form.setValue('consent', !form.values.consent)}
+          />
+          <FieldError message={form.getError('consent')} />
+        </Form>
+      </LeafCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {emailConfirmationSchema} from '../../../domain/schemas/account';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {showToast} from '../../components/ToastHost';
+import {useAction} from '../../hooks/useAction';
+import {useForm} from '../../hooks/useForm';
+import {
+  useConfirmEmailMutation,
+  useRequestEmailCodeMutation,
+} from '../../services/user.api';
+import {Form} from '../shared/Form';
+import {FormField} from '../shared/FormField';
+import {Screen} from '../shared/Screen';
+import {UserCard} from './UserCard';
+
+function CodeForm(): ReactNode {
+  const {t} = useTranslation();
+  const [confirmEmail] = useConfirmEmailMutation();
+  const form = useForm({
+    schema: emailConfirmationSchema,
+    initialValues: {code: ''},
+    onSubmit: input => confirmEmail(input).unwrap(),
+  });
+  return (
+    <Form
+      form={form}
+      submitLabel={t('settings.email.submit')}
+      closingMessage={t('checklist.passed.email')}>
+      <FormField
+        form={form}
+        name="code"
+        kind="verificationCode"
+        label={t('fields.verificationCode')}
+        isLast
+      />
+    </Form>
+  );
+}
+
+export function ConfirmEmailScreen(): ReactNode {
+  const {t} = useTranslation();
+  const [requestEmailCode] = useRequestEmailCodeMutation();
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [requestCode, isRequesting] = useAction(async () => {
+    await requestEmailCode().unwrap();
+    setIsCodeSent(true);
+    showToast('info', t('settings.email.codeSent'));
+  });
+  return (
+    <Screen title={t('settings.email.title')}>
+      <UserCard>
+        {({email}) => (
+          <>
+            <AppText>
+              {t('checklist.problems.emailUnconfirmed.message')}
+            </AppText>
+            <AppText variant="strong">
+              {t(
+                isCodeSent
+                  ? 'settings.email.enterCode'
+                  : 'settings.email.introduction',
+                {email},
+              )}
+            </AppText>
+            {isCodeSent && <CodeForm />}
+            <Button
+              variant={isCodeSent ? 'link' : 'primary'}
+              label={t(
+                isCodeSent ? 'fields.requestNewCode' : 'fields.requestCode',
+              )}
+              isBusy={isRequesting}
+              onPress={requestCode}
+            />
+          </>
+        )}
+      </UserCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {userUpdateSchema} from '../../../domain/schemas/account';
+import type {User} from '../../../domain/user';
+import {useForm} from '../../hooks/useForm';
+import {usePhoneNormalizer} from '../../hooks/usePhoneNormalizer';
+import {useUpdateUserMutation} from '../../services/user.api';
+import {Form} from '../shared/Form';
+import {ProfileFields} from '../shared/ProfileFields';
+import {Screen} from '../shared/Screen';
+import {UserCard} from './UserCard';
+
+function ProfileForm({user}: {user: User}): ReactNode {
+  const {t} = useTranslation();
+  const normalizePhone = usePhoneNormalizer();
+  const [updateUser] = useUpdateUserMutation();
+  const form = useForm({
+    schema: userUpdateSchema,
+    initialValues: {displayName: user.displayName, phone: user.phone ?? ''},
+    prepareInput: values => ({...values, phone: normalizePhone(values.phone)}),
+    onSubmit: input => updateUser(input).unwrap(),
+  });
+  return (
+    <Form
+      form={form}
+      submitLabel={t('common.save')}
+      closingMessage={t('settings.profileSaved')}>
+      <ProfileFields form={form} />
+    </Form>
+  );
+}
+
+export function ProfileScreen(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('settings.profile')}>
+      <UserCard>{user => <ProfileForm user={user} />}</UserCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ticketInputSchema} from '../../../domain/schemas/ticket';
+import {
+  MAX_TICKET_MESSAGE_LENGTH,
+  MAX_TICKET_SUBJECT_LENGTH,
+} from '../../../domain/ticket';
+import {Card} from '../../components/Card';
+import {selectPairedVest} from '../../core/vest.slice';
+import {useForm} from '../../hooks/useForm';
+import {useRuntime} from '../../hooks/useRuntime';
+import {useAppSelector} from '../../hooks/useStore';
+import {useCreateTicketMutation} from '../../services/tickets.api';
+import {Form} from '../shared/Form';
+import {FormField} from '../shared/FormField';
+import {Screen} from '../shared/Screen';
+
+export function ContactSupportScreen(): ReactNode {
+  const {t} = useTranslation();
+  const {os, appVersion} = useRuntime().platform.device;
+  const vestSerial = useAppSelector(
+    state => selectPairedVest(state)?.serial ?? '',
+  );
+  const [createTicket] = useCreateTicketMutation();
+  const form = useForm({
+    schema: ticketInputSchema,
+    initialValues: {subject: '', message: '', vestSerial},
+    prepareInput: values => ({...values, platform: os, appVersion}),
+    onSubmit: input => createTicket(input).unwrap(),
+  });
+  return (
+    <Screen title={t('support.contact')}>
+      <Card>
+        <Form
+          form={form}
+          submitLabel={t('support.submit')}
+          closingMessage={t('support.sent')}>
+          <FormField
+            form={form}
+            name="subject"
+            kind="text"
+            label={t('support.subject')}
+            maxLength={MAX_TICKET_SUBJECT_LENGTH}
+          />
+          <FormField
+            form={form}
+            name="message"
+            kind="multiline"
+            label={t('support.message')}
+            maxLength={MAX_TICKET_MESSAGE_LENGTH}
+          />
+          <FormField
+            form={form}
+            name="vestSerial"
+            kind="identifier"
+            label={t('support.vestSerial')}
+            isLast
+          />
+        </Form>
+      </Card>
+    </Screen>
+  );
+}

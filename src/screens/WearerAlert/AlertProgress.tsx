@@ -1,0 +1,117 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SECOND_MS} from '../../../domain/time';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {ConfirmButton} from '../../components/ConfirmButton';
+import {EmptyState} from '../../components/EmptyState';
+import {IconText} from '../../components/IconText';
+import {TitleHero} from '../../components/TitleHero';
+import {deriveAlertStage} from '../../core/wearerAlertStage';
+import {
+  isAlarmSounding,
+  isWearerAlertClosed,
+  type WearerAlert,
+} from '../../core/wearerAlerts';
+import {useNow} from '../../hooks/useNow';
+import {useWearerManagers} from '../../hooks/useRuntime';
+import {formatAckNames} from '../../managers/alerts/formatAckNames';
+import {HomeButton} from '../shared/HomeButton';
+import {ResolveButton} from '../shared/ResolveButton';
+import {Screen} from '../shared/Screen';
+import {DeliveryCard} from './DeliveryCard';
+import {describePosition} from './describePosition';
+import {OtherHelpCard} from './OtherHelpCard';
+import {isWearerAlertRunning} from '../../core/urgentAlerts';
+
+function EndAlertButton({alert}: {alert: WearerAlert}): ReactNode {
+  const {t} = useTranslation();
+  const {cancelAlert, resolveAlert} = useWearerManagers().alertManager;
+  // Confirmed, because a second tap on "Send help now" can land on this button.
+  return alert.phase === 'sending' ? (
+    <ConfirmButton
+      variant="secondary"
+      label={t('wearerAlert.cancel.label')}
+      question={t('wearerAlert.cancel.question')}
+      explanation={t('wearerAlert.cancel.explanation')}
+      dismissLabel={t('alert.keepOpen')}
+      choices={[
+        {
+          label: t('wearerAlert.cancel.confirm'),
+          onPress: () => cancelAlert(alert.id),
+        },
+      ]}
+    />
+  ) : (
+    <ResolveButton
+      isTest={alert.type === 'test'}
+      onResolve={outcome => resolveAlert(alert.id, outcome)}
+    />
+  );
+}
+
+/** Every phase of the wearer's alert after the countdown. */
+export function AlertProgress({alert}: {alert: WearerAlert}): ReactNode {
+  const {t} = useTranslation();
+  const {silenceAlarm} = useWearerManagers().alertManager;
+  const stage = deriveAlertStage(alert, useNow(SECOND_MS));
+  const {serverAlert} = alert;
+  const isTest = alert.type === 'test';
+  const needsOtherHelp = stage !== alert.phase;
+  const textOptions = {
+    context: isTest ? 'test' : undefined,
+    names: serverAlert ? formatAckNames(serverAlert) : '',
+  };
+  const screenTitle = t(`alert.titles.${alert.type}`);
+  const title = t(`wearerAlert.stages.${stage}.title`, textOptions);
+  const message = t(`wearerAlert.stages.${stage}.message`, textOptions);
+
+  if (!isWearerAlertRunning(alert)) {
+    const isClosed = isWearerAlertClosed(alert);
+    return (
+      <Screen title={screenTitle}>
+        <Card>
+          <EmptyState
+            icon={isClosed ? 'check' : 'hourglass'}
+            tone={isClosed ? 'success' : 'warning'}
+            title={title}
+            message={message}
+          />
+          <HomeButton />
+        </Card>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={screenTitle}
+      gradient={isTest || stage === 'acknowledged' ? 'standard' : 'alarm'}
+      hero={<TitleHero title={title} subtitle={message} />}
+      footer={
+        isAlarmSounding(alert) && (
+          <Button
+            variant="dark"
+            icon="volume-x"
+            label={t('alert.stopSound')}
+            onPress={() => silenceAlarm(alert.id)}
+          />
+        )
+      }>
+      {!isTest && needsOtherHelp && <OtherHelpCard alert={alert} isUrgent />}
+      {serverAlert && <DeliveryCard alert={serverAlert} />}
+      {!isTest && !needsOtherHelp && (
+        <OtherHelpCard alert={alert} isUrgent={false} />
+      )}
+      <Card>
+        {!isTest && (
+          <IconText
+            icon="map-pin"
+            tone="info"
+            text={describePosition(alert, t)}
+          />
+        )}
+        <EndAlertButton alert={alert} />
+      </Card>
+    </Screen>
+  );
+}

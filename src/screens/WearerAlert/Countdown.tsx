@@ -1,0 +1,156 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {COUNTDOWN_MS} from '../../../domain/alert';
+import {SECOND_MS} from '../../../domain/time';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Gradient} from '../../components/Gradient';
+import {Icon} from '../../components/Icon';
+import {LiveText} from '../../components/LiveText';
+import {RingGauge} from '../../components/RingGauge';
+import {selectActiveLinks} from '../../core/serverData/linkSelectors';
+import {
+  getRemainingCountdownMs,
+  isConfirmationOverdue,
+  type WearerAlert,
+} from '../../core/wearerAlerts';
+import {useNow} from '../../hooks/useNow';
+import {useWearerManagers} from '../../hooks/useRuntime';
+import {useAppSelector} from '../../hooks/useStore';
+import {COLORS, GRADIENTS, SPACING} from '../../theme';
+import {useLayout} from '../../theme/layout';
+import {EmergencyCallButton} from '../shared/CallButton';
+import {describePosition} from './describePosition';
+import {SmsButton} from './SmsButton';
+
+const TICK_INTERVAL_MS = 250;
+const ANNOUNCEMENT_INTERVAL_S = 10;
+const MIN_RING_SIZE = 130;
+const MAX_RING_SIZE = 250;
+/** The height that the text above and below the ring needs. */
+const TEXT_HEIGHT = 180;
+const TEXT_PROPS = {color: COLORS.white, maxScale: 1.3, isCentered: true};
+
+/** Speaks the time that remained when it mounted. */
+function Announcement({seconds}: {seconds: number}): ReactNode {
+  const {t} = useTranslation();
+  const [count] = useState(seconds);
+  return (
+    <View style={styles.announcement}>
+      <LiveText>{t('wearerAlert.countdown.announcement', {count})}</LiveText>
+    </View>
+  );
+}
+
+export function Countdown({alert}: {alert: WearerAlert}): ReactNode {
+  const {t} = useTranslation();
+  const {isCompact} = useLayout();
+  const {cancelAlert, sendAlert} = useWearerManagers().alertManager;
+  const guardianCount = useAppSelector(selectActiveLinks)?.length;
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const nowMs = useNow(TICK_INTERVAL_MS);
+  const seconds = Math.ceil(getRemainingCountdownMs(alert, nowMs) / SECOND_MS);
+  const isOverdue = isConfirmationOverdue(alert, nowMs);
+
+  function describeRecipients(): string {
+    if (guardianCount === 0) {
+      return t('wearerAlert.countdown.noGuardian');
+    }
+    if (isOverdue) {
+      return t('wearerAlert.countdown.offline');
+    }
+    return guardianCount === undefined
+      ? t('wearerAlert.countdown.unknownRecipients')
+      : t('wearerAlert.countdown.recipients', {count: guardianCount});
+  }
+
+  return (
+    <View style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <Gradient colors={GRADIENTS.alarm.dark} />
+      <SafeAreaView style={styles.fill}>
+        <ScrollView
+          tabIndex={0}
+          style={styles.fill}
+          contentContainerStyle={[styles.body, !isCompact && styles.spacious]}
+          onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}>
+          <View>
+            <LiveText
+              role="heading"
+              variant={isCompact ? 'headline' : 'display'}
+              {...TEXT_PROPS}
+              maxScale={1.1}>
+              {t(`wearerAlert.countdown.titles.${alert.type}`)}
+            </LiveText>
+            <AppText {...TEXT_PROPS}>{describeRecipients()}</AppText>
+          </View>
+          <RingGauge
+            size={Math.max(
+              MIN_RING_SIZE,
+              Math.min(MAX_RING_SIZE, bodyHeight - TEXT_HEIGHT),
+            )}
+            fraction={
+              seconds && (seconds * SECOND_MS) / COUNTDOWN_MS[alert.type]
+            }
+            color={COLORS.danger}
+            value={String(seconds)}
+            caption={t('wearerAlert.countdown.seconds', {count: seconds})}
+          />
+          <View style={styles.position}>
+            <Icon name="map-pin" size={20} color={COLORS.white} />
+            <AppText {...TEXT_PROPS}>{describePosition(alert, t)}</AppText>
+          </View>
+        </ScrollView>
+        <View style={[styles.actions, !isCompact && styles.spacious]}>
+          {guardianCount === 0 ? (
+            <EmergencyCallButton variant="onDanger" size="small" />
+          ) : (
+            isOverdue && (
+              <SmsButton alert={alert} variant="onDanger" size="small" />
+            )
+          )}
+          <Button
+            variant="safe"
+            size="countdown"
+            icon="check"
+            label={t('wearerAlert.cancel.label')}
+            onPress={() => cancelAlert(alert.id)}
+          />
+          <Button
+            variant="dark"
+            size="countdown"
+            icon="siren"
+            label={t('notifications.wearerAlert.sendAlert')}
+            onPress={() => sendAlert(alert.id)}
+          />
+        </View>
+      </SafeAreaView>
+      <Announcement
+        key={Math.ceil(seconds / ANNOUNCEMENT_INTERVAL_S)}
+        seconds={seconds}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: COLORS.danger},
+  fill: {flex: 1},
+  body: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
+  actions: {gap: SPACING.md, padding: SPACING.md},
+  spacious: {gap: SPACING.lg, padding: SPACING.lg},
+  position: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  announcement: {position: 'absolute', opacity: 0, pointerEvents: 'none'},
+});

@@ -1,0 +1,75 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {selectWearers} from '../../core/serverData/selectors';
+import {useRefresh} from '../../hooks/useRefresh';
+import {useAppSelector} from '../../hooks/useStore';
+import type {RouteProps} from '../../navigation/routes';
+import {ActivityCard} from '../shared/activity/ActivityCard';
+import {HomeButton} from '../shared/HomeButton';
+import {ServerDataLoadState} from '../shared/LoadState';
+import {RemoveLinkButton} from '../shared/RemoveLinkButton';
+import {Screen} from '../shared/Screen';
+import {VestFacts} from '../shared/VestFacts';
+import {VestHero} from '../shared/VestHero';
+import {LocationCard} from './LocationCard';
+import {RecentEventsCard} from './RecentEventsCard';
+import {SummaryCard} from './SummaryCard';
+
+export function WearerDetailScreen({
+  route,
+}: RouteProps<'WearerDetail'>): ReactNode {
+  const {t} = useTranslation();
+  const refresh = useRefresh();
+  const wearers = useAppSelector(selectWearers);
+  const wearer = wearers?.find(({id}) => id === route.params.wearerId);
+
+  if (!wearer) {
+    return (
+      <Screen title={t('wearers.detailTitle')}>
+        <Card>
+          {wearers ? (
+            <EmptyState
+              icon="user-x"
+              tone="neutral"
+              title={t('wearers.removed.title')}
+              message={t('wearers.removed.message')}
+            />
+          ) : (
+            <ServerDataLoadState />
+          )}
+          <HomeButton />
+        </Card>
+      </Screen>
+    );
+  }
+
+  const {vest} = wearer;
+  const isConnected =
+    vest?.connection === 'connected' && wearer.status !== 'offline';
+  return (
+    <Screen
+      key={wearer.id}
+      title={t('wearers.detailTitle')}
+      refresh={refresh}
+      hero={<VestHero vest={vest} isConnected={isConnected} />}>
+      <SummaryCard wearer={wearer} />
+      <LocationCard wearer={wearer} />
+      {wearer.canSeeActivity && <ActivityCard wearerId={wearer.id} />}
+      <RecentEventsCard wearer={wearer} />
+      {vest && (
+        <Card title={t('vest.title')}>
+          <VestFacts vest={vest} />
+        </Card>
+      )}
+      <Card>
+        <RemoveLinkButton
+          linkId={wearer.linkId}
+          name={wearer.displayName}
+          textKey="wearers.leave"
+        />
+      </Card>
+    </Screen>
+  );
+}

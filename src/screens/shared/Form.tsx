@@ -1,0 +1,75 @@
+import {
+  useIsFocused,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Dialog} from '../../components/Dialog';
+import {Notice} from '../../components/Notice';
+import {showToast} from '../../components/ToastHost';
+import type {FormController} from '../../hooks/useForm';
+import {useAppNavigation} from '../../navigation/routes';
+
+interface FormProps<Values> {
+  form: FormController<Values>;
+  submitLabel: string;
+  /** If set, a successful submit closes the screen and shows this as a toast. */
+  closingMessage?: string;
+  children: ReactNode;
+}
+
+/** Adds the submit button and its error, and asks before typed text is lost. */
+export function Form<Values>({
+  form,
+  submitLabel,
+  closingMessage,
+  children,
+}: FormProps<Values>): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  // Without the focus, goBack would close an alert that opened during the save.
+  const canClose = useIsFocused() && form.isSaved;
+
+  usePreventRemove(form.hasUnsavedChanges, ({data}) =>
+    setBlockedAction(data.action),
+  );
+  useEffect(() => {
+    if (canClose && closingMessage) {
+      showToast('info', closingMessage);
+      navigation.goBack();
+    }
+  }, [canClose, closingMessage, navigation]);
+
+  return (
+    <>
+      {children}
+      {form.submitError !== undefined && (
+        <Notice tone="warning" title={form.submitError} />
+      )}
+      <Button
+        label={submitLabel}
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      {blockedAction && (
+        <Dialog
+          title={t('common.discard.question')}
+          message={t('common.discard.explanation')}
+          dismissLabel={t('common.discard.dismiss')}
+          onDismiss={() => setBlockedAction(undefined)}>
+          <Button
+            variant="danger"
+            label={t('common.discard.confirm')}
+            onPress={() => {
+              setBlockedAction(undefined);
+              navigation.dispatch(blockedAction);
+            }}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

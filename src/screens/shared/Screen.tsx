@@ -1,0 +1,162 @@
+import {useRoute} from '@react-navigation/native';
+import {useState, type ReactNode} from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Backdrop} from '../../components/Backdrop';
+import {Header} from '../../components/Header';
+import {selectRole} from '../../core/protection';
+import {useAppSelector} from '../../hooks/useStore';
+import {useAppNavigation} from '../../navigation/routes';
+import {COLORS, SPACING, type GradientName} from '../../theme';
+import {AlertBar} from './AlertBar';
+
+interface ScreenOptions {
+  title: string;
+  gradient?: GradientName;
+  /** White content above the cards. The backdrop stays dark behind it. */
+  hero?: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  /** Enables pull to refresh. */
+  refresh?: [onRefresh: () => void, isRefreshing: boolean];
+}
+
+interface FrameProps extends ScreenOptions {
+  renderBody: (scrollProps: ScrollViewProps, hero: ReactNode) => ReactNode;
+}
+
+function Frame({
+  title,
+  gradient = 'standard',
+  hero,
+  footer,
+  refresh,
+  renderBody,
+}: FrameProps): ReactNode {
+  const navigation = useAppNavigation();
+  const isHome = useRoute().name === 'Home';
+  const isGuardian = useAppSelector(selectRole) === 'guardian';
+  const {bottom, left, right} = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [heroHeight, setHeroHeight] = useState(0);
+  const sideInsets = {marginLeft: left, marginRight: right};
+  const bottomInset = {paddingBottom: bottom + SPACING.md};
+
+  const scrollProps: ScrollViewProps = {
+    keyboardShouldPersistTaps: 'handled',
+    style: [styles.body, sideInsets],
+    contentContainerStyle: [styles.content, !footer && bottomInset],
+    refreshControl: refresh && (
+      <RefreshControl
+        onRefresh={refresh[0]}
+        refreshing={refresh[1]}
+        tintColor={COLORS.white}
+        colors={[COLORS.primary]}
+      />
+    ),
+  };
+  const measuredHero = hero && (
+    <View
+      style={styles.hero}
+      onLayout={event => setHeroHeight(event.nativeEvent.layout.height)}>
+      {hero}
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <Backdrop gradient={gradient} darkHeight={headerHeight + heroHeight} />
+      <View
+        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
+        <Header
+          title={title}
+          onBack={isHome ? undefined : () => navigation.goBack()}
+        />
+        {isGuardian && <AlertBar />}
+      </View>
+      {renderBody(scrollProps, measuredHero)}
+      {footer && (
+        <View style={[styles.content, styles.stack, sideInsets, bottomInset]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Screen({
+  children,
+  ...options
+}: ScreenOptions & {children: ReactNode}): ReactNode {
+  return (
+    <Frame
+      {...options}
+      renderBody={(scrollProps, hero) => (
+        <ScrollView {...scrollProps}>
+          <View style={styles.stack}>
+            {hero}
+            {children}
+          </View>
+        </ScrollView>
+      )}
+    />
+  );
+}
+
+interface ListScreenProps<Item> extends ScreenOptions {
+  items: Item[];
+  renderItem: FlatListProps<Item>['renderItem'];
+  onEndReached?: () => void;
+  listHeader: ReactNode;
+  listFooter: ReactNode;
+}
+
+/** A Screen whose body is a virtualized list. */
+export function ListScreen<Item extends {id: string}>({
+  items,
+  renderItem,
+  onEndReached,
+  listHeader,
+  listFooter,
+  ...options
+}: ListScreenProps<Item>): ReactNode {
+  return (
+    <Frame
+      {...options}
+      renderBody={(scrollProps, hero) => (
+        <FlatList
+          {...scrollProps}
+          data={items}
+          renderItem={renderItem}
+          onEndReached={onEndReached}
+          ListHeaderComponent={
+            <View style={styles.stack}>
+              {hero}
+              {listHeader}
+            </View>
+          }
+          ListFooterComponent={<View style={styles.stack}>{listFooter}</View>}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: COLORS.background},
+  body: {flex: 1},
+  content: {padding: SPACING.md},
+  stack: {gap: SPACING.md},
+  hero: {zIndex: 1},
+});
