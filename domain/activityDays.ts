@@ -13,9 +13,7 @@ export interface ActivityDay {
  * `timeZone`. It searches instead of subtracting the time of day, because a
  * daylight-saving change alters a day's length and can skip its midnight.
  */
-export function createDayStartFinder(
-  timeZone: string,
-): (timeMs: number) => number {
+function createDayStartFinder(timeZone: string): (timeMs: number) => number {
   const dateFormat = new Intl.DateTimeFormat('en', {timeZone});
   return timeMs => {
     const localDate = dateFormat.format(timeMs);

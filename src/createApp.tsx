@@ -1,4 +1,5 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, ReactNode} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {systemClock} from '../domain/clock';
 import {App} from './App';
 import {startRuntime, type Runtime} from './managers/runtime';
@@ -20,5 +21,10 @@ export function createApp({platform, apiUrl}: AppOptions): {
     network: createNetwork(apiUrl),
     clock: systemClock,
   });
-  return {Root: () => <App runtime={runtime} />, runtime};
+  const Root = (): ReactNode => (
+    <GestureHandlerRootView>
+      <App runtime={runtime} />
+    </GestureHandlerRootView>
+  );
+  return {Root, runtime};
 }

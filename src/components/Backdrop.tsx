@@ -4,7 +4,6 @@ import {GRADIENTS, type GradientName} from '../theme';
 import {Gradient} from './Gradient';
 
 const MIN_DARK_HEIGHT = 220;
-const FADE_HEIGHT = 420;
 
 interface BackdropProps {
   gradient: GradientName;
@@ -27,6 +26,9 @@ export function Backdrop({gradient, darkHeight}: BackdropProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  backdrop: {overflow: 'hidden', pointerEvents: 'none'},
-  fade: {height: FADE_HEIGHT, marginTop: -1},
+  backdrop: {
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  fade: {flex: 1, marginTop: -1},
 });

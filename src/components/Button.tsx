@@ -21,12 +21,16 @@ const VARIANTS = {
 } as const;
 
 const BUTTON_SIZES = {
-  small: {minHeight: SIZES.minTarget, textVariant: 'strong', iconSize: 20},
-  regular: {minHeight: SIZES.control, textVariant: 'strong', iconSize: 22},
-  large: {minHeight: SIZES.largeButton, textVariant: 'action', iconSize: 26},
+  small: {minHeight: SIZES.minTarget, textVariant: 'button', iconSize: 20},
+  regular: {minHeight: SIZES.control, textVariant: 'button', iconSize: 22},
+  large: {
+    minHeight: SIZES.largeButton,
+    textVariant: 'largeButton',
+    iconSize: 26,
+  },
   countdown: {
     minHeight: SIZES.countdownButton,
-    textVariant: 'action',
+    textVariant: 'largeButton',
     iconSize: 32,
   },
 } as const;

@@ -18,7 +18,7 @@ export function Chip({label, tone, icon}: ChipProps): ReactNode {
   return (
     <View style={[styles.chip, {backgroundColor: fill}]}>
       <Icon name={icon} size={17} color={color} />
-      <AppText variant="smallStrong" color={color}>
+      <AppText variant="smallStrong" maxScale={1.7} color={color}>
         {label}
       </AppText>
     </View>

@@ -1,11 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, type ReactNode} from 'react';
+import {createContext, useContext, useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLORS, RADII, SPACING} from '../theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
+
+/** Content that no dialog may hide, and which is therefore repeated above it. */
+export const DialogBannerContext = createContext<ReactNode>(null);
 
 interface DialogProps {
   title: string;
@@ -26,6 +29,7 @@ export function Dialog({
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const navigation = useNavigation();
+  const banner = useContext(DialogBannerContext);
   // A Modal covers every screen, including a countdown that opens after it.
   useEffect(
     () => navigation.addListener('blur', onDismiss),
@@ -41,6 +45,7 @@ export function Dialog({
       aria-label={title}
       onRequestClose={onDismiss}>
       <View style={[styles.scrim, {paddingTop: top, paddingBottom: bottom}]}>
+        {banner}
         <View style={styles.dialog} onAccessibilityEscape={onDismiss}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="title">
@@ -66,7 +71,8 @@ const styles = StyleSheet.create({
   scrim: {flex: 1, justifyContent: 'center', backgroundColor: COLORS.scrim},
   dialog: {
     flexShrink: 1,
-    margin: SPACING.md,
+    marginHorizontal: SPACING.md,
+    marginVertical: 32,
     borderRadius: RADII.card,
     backgroundColor: COLORS.white,
     overflow: 'hidden',

@@ -9,18 +9,18 @@ import {RingGauge, type RingGaugeProps} from './RingGauge';
 const GAUGE_SIZE = 148;
 const COMPACT_GAUGE_SIZE = 122;
 const CARD_OVERLAP = 32;
+/** Keeps the status line below the gauge on the first screenful. */
+const MAX_SCALE = 1.4;
+const TEXT_PROPS = {color: COLORS.white, maxScale: MAX_SCALE, isCentered: true};
 
 function Figure({label, value}: Fact): ReactNode {
   const {isCompact, isStacked} = useLayout();
   return (
     <View accessible style={!isStacked && styles.figure}>
-      <AppText
-        variant={isCompact ? 'smallStrong' : 'strong'}
-        color={COLORS.white}
-        isCentered>
+      <AppText variant={isCompact ? 'smallStrong' : 'strong'} {...TEXT_PROPS}>
         {value}
       </AppText>
-      <AppText variant="small" color={COLORS.white} isCentered>
+      <AppText variant="small" {...TEXT_PROPS}>
         {label}
       </AppText>
     </View>
@@ -41,7 +41,7 @@ export function GaugeHero({
 }: GaugeHeroProps): ReactNode {
   const {isCompact, isStacked} = useLayout();
   const size =
-    (isCompact ? COMPACT_GAUGE_SIZE : GAUGE_SIZE) * useTextScale(1.4);
+    (isCompact ? COMPACT_GAUGE_SIZE : GAUGE_SIZE) * useTextScale(MAX_SCALE);
   const ring = <RingGauge {...gauge} size={size} />;
   return (
     <View style={styles.hero}>

@@ -12,7 +12,7 @@ export function Gradient({colors}: {colors: readonly string[]}): ReactNode {
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             {colors.map((color, index) => (
               <Stop
-                key={color}
+                key={index}
                 offset={index / (colors.length - 1)}
                 stopColor={color}
               />

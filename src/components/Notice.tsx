@@ -15,7 +15,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
   info: 'info',
 };
 
-interface NoticeProps {
+export interface NoticeProps {
   tone: Tone;
   title: string;
   message?: string;

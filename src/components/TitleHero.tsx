@@ -20,7 +20,7 @@ export function TitleHero({title, subtitle}: TitleHeroProps): ReactNode {
         isCentered>
         {title}
       </LiveText>
-      <AppText color={COLORS.white} isCentered>
+      <AppText maxScale={1.4} color={COLORS.white} isCentered>
         {subtitle}
       </AppText>
     </View>

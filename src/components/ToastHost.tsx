@@ -5,10 +5,11 @@ import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {SECOND_MS} from '../../domain/time';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {COLORS, RADII, SPACING} from '../theme';
-import {Icon} from './Icon';
-import {LiveText} from './LiveText';
+import {Notice} from './Notice';
 
 const DURATIONS_MS = {info: 4 * SECOND_MS, error: 10 * SECOND_MS};
+/** Keeps the button that is pinned to the bottom of a screen visible. */
+const FOOTER_CLEARANCE = 110;
 
 export function showToast(type: 'info' | 'error', message: string): void {
   Toast.show({type, text1: message, visibilityTime: DURATIONS_MS[type]});
@@ -26,13 +27,10 @@ function renderToast({
   return (
     isVisible && (
       <View style={styles.toast}>
-        <Icon
-          name={type === 'error' ? 'circle-alert' : 'info'}
-          color={COLORS.white}
+        <Notice
+          tone={type === 'error' ? 'warning' : 'info'}
+          title={text1 ?? ''}
         />
-        <LiveText variant="strong" color={COLORS.white} maxScale={1.5}>
-          {text1 ?? ''}
-        </LiveText>
       </View>
     )
   );
@@ -47,7 +45,7 @@ export function ToastHost(): ReactNode {
     <Toast
       config={RENDERERS}
       position="bottom"
-      bottomOffset={bottom + SPACING.md}
+      bottomOffset={bottom + FOOTER_CLEARANCE}
       swipeable={false}
       animationConfig={{type: 'timing', duration: isMotionReduced ? 0 : 200}}
     />
@@ -56,15 +54,11 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
     alignSelf: 'stretch',
-    gap: SPACING.md,
     marginHorizontal: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADII.card,
-    backgroundColor: COLORS.text,
-    // It can lie over "I need help", which must keep working.
+    borderRadius: RADII.tile,
+    boxShadow: `0 4px 16px ${COLORS.scrim}`,
+    // The controls below it must keep working.
     pointerEvents: 'none',
   },
 });

@@ -28,11 +28,11 @@ export type Tone = keyof typeof TONES;
 export const GRADIENTS = {
   standard: {
     dark: ['#2F398F', '#0F6DB6'],
-    fade: ['#0F6DB6', '#66CEF5', COLORS.background],
+    fade: ['#0F6DB6', '#66CEF5', COLORS.background, COLORS.background],
   },
   alarm: {
     dark: ['#7D0208', COLORS.danger],
-    fade: [COLORS.danger, COLORS.background],
+    fade: [COLORS.danger, COLORS.background, COLORS.background],
   },
 } as const;
 export type GradientName = keyof typeof GRADIENTS;
@@ -65,9 +65,10 @@ export const TEXT_VARIANTS = {
   small: {fontFamily: FONTS.regular, fontSize: 15, maxScale: 2},
   label: {fontFamily: FONTS.medium, fontSize: 15, maxScale: 2},
   smallStrong: {fontFamily: FONTS.semiBold, fontSize: 15, maxScale: 2},
-  title: {fontFamily: FONTS.semiBold, fontSize: 20, maxScale: 1.75},
-  action: {fontFamily: FONTS.semiBold, fontSize: 24, maxScale: 1.25},
-  headline: {fontFamily: FONTS.bold, fontSize: 28, maxScale: 1.3},
+  title: {fontFamily: FONTS.semiBold, fontSize: 20, maxScale: 1.7},
+  button: {fontFamily: FONTS.semiBold, fontSize: 17, maxScale: 1.65},
+  largeButton: {fontFamily: FONTS.semiBold, fontSize: 24, maxScale: 1.25},
+  headline: {fontFamily: FONTS.bold, fontSize: 28, maxScale: 1.2},
   display: {fontFamily: FONTS.bold, fontSize: 36, maxScale: 1},
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;

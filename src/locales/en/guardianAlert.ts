@@ -3,9 +3,9 @@ export const guardianAlert = {
   otherAlerts_one: 'And {{count}} more alert',
   otherAlerts_other: 'And {{count}} more alerts',
   testNotice: 'This is only a test. Nobody needs help.',
-  harness: 'Hanging still quickly becomes dangerous. Call {{number}} now.',
+  harness: 'Every minute counts. Call {{number}} now.',
   harnessWithHeight:
-    'The vest measured a drop of {{height}} m. Hanging still quickly becomes dangerous. Call {{number}} now.',
+    'The vest measured a drop of {{height}} m. Every minute counts. Call {{number}} now.',
   noPosition: 'It will appear here if their phone finds it.',
   responders: 'Who is responding',
   pastResponders: 'Who responded',

@@ -32,7 +32,7 @@ export const onboarding = {
     wearer: {label: 'Wearer', description: 'I wear an airbag vest.'},
     guardian: {
       label: 'Guardian',
-      description: 'I look after someone who wears one.',
+      description: 'I look after a wearer.',
     },
   },
   reset: {

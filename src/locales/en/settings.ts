@@ -34,8 +34,8 @@ export const settings = {
   },
   email: {
     title: 'Confirm e-mail',
-    introduction: 'We will send a code to {{email}}.',
-    enterCode: 'Enter the code that we sent to {{email}}.',
+    introduction: 'We will send a code to {{email}}',
+    enterCode: 'Enter the code that we sent to {{email}}',
     codeSent: 'A code is on its way',
     submit: 'Confirm',
   },

@@ -16,8 +16,8 @@ import {useAction} from '../../hooks/useAction';
 import {useRefresh} from '../../hooks/useRefresh';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
-import {ProblemNotice} from '../shared/ProblemNotice';
 import {Screen} from '../shared/Screen';
+import {ProblemItem} from './ProblemItem';
 
 function PowerManagerCard(): ReactNode {
   const {t} = useTranslation();
@@ -67,7 +67,7 @@ export function ChecklistScreen(): ReactNode {
             problemCount > 0 ? 'checklist.toDo' : 'checklist.suggestions',
           )}>
           {problems.map(problem => (
-            <ProblemNotice key={problem} problem={problem} />
+            <ProblemItem key={problem} problem={problem} />
           ))}
         </Card>
       )}

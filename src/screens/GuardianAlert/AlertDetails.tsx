@@ -20,7 +20,7 @@ import {useAppNavigation} from '../../navigation/routes';
 import {COLORS} from '../../theme';
 import {HomeButton} from '../shared/HomeButton';
 import {PositionCard} from '../shared/PositionCard';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 import {AcknowledgeActions} from './AcknowledgeActions';
 import {ResponseCard} from './ResponseCard';
@@ -85,6 +85,8 @@ export function AlertDetails({alert}: {alert: Alert}): ReactNode {
   );
   return (
     <Screen
+      // Remounting scrolls back to the top, where the outcome appears.
+      key={alert.resolvedAt}
       title={t(`alert.titles.${type}`)}
       gradient={isUrgent ? 'alarm' : 'standard'}
       refresh={useRefresh()}

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isAlertActive, isEmergency, type Alert} from '../../../domain/alert';
 import {AppText} from '../../components/AppText';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {LiveText} from '../../components/LiveText';
@@ -40,10 +41,14 @@ export function ResponseCard({alert}: {alert: Alert}): ReactNode {
       {isEmergency(alert) && hasAcknowledged && (
         <LiveText variant="small">{t('guardianAlert.acknowledged')}</LiveText>
       )}
-      {isActive && wearer.phone !== null && (
-        <CallButton phone={wearer.phone} label={t('wearers.call')} />
+      {isActive && (
+        <ButtonRow>
+          {wearer.phone !== null && (
+            <CallButton phone={wearer.phone} label={t('wearers.call')} />
+          )}
+          {isEmergency(alert) && <EmergencyCallButton variant="secondary" />}
+        </ButtonRow>
       )}
-      {isEmergency(alert) && <EmergencyCallButton variant="secondary" />}
       {isActive && hasAcknowledged && (
         <ResolveButton
           isTest={alert.type === 'test'}

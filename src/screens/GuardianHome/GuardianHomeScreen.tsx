@@ -1,5 +1,6 @@
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import type {Wearer} from '../../../domain/wearer';
 import {
@@ -19,12 +20,12 @@ import {selectWearerEmergency} from '../../core/urgentAlerts';
 import {useRefresh} from '../../hooks/useRefresh';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/routes';
-import {COLORS} from '../../theme';
+import {COLORS, SPACING} from '../../theme';
 import {useLayout} from '../../theme/layout';
 import {AlertNotice} from '../shared/AlertNotice';
 import {HomeMenu} from '../shared/HomeMenu';
 import {ServerDataLoadState} from '../shared/LoadState';
-import {UrgentProblemNotices} from '../shared/ProblemNotice';
+import {UrgentProblemNotices} from '../shared/ProblemNotices';
 import {ListScreen} from '../shared/Screen';
 import {StatusLine} from '../shared/StatusLine';
 import {PendingRequestsCard} from './PendingRequestsCard';
@@ -85,6 +86,10 @@ export function GuardianHomeScreen({
   const hasWearers = wearers.length > 0;
   const hasFilters = wearers.length > MAX_WEARERS_WITHOUT_FILTERS;
   const listedWearers = hasFilters ? filterWearers(wearers, filter) : wearers;
+  // The results need the little space that the keyboard leaves.
+  const isSearching = hasFilters && filter.query !== '';
+  const hasSummary = hasWearers && !isSearching;
+  const isMenuPinned = !isCompact && !isSearching;
   const joinAction = {
     icon: 'user-plus',
     onPress: () => navigation.navigate('Join'),
@@ -97,14 +102,14 @@ export function GuardianHomeScreen({
     <ListScreen
       title={t('home.title')}
       refresh={useRefresh()}
-      hero={hasWearers && <SummaryHero wearers={wearers} />}
-      footer={!isCompact && menu}
+      hero={hasSummary && <SummaryHero wearers={wearers} />}
+      footer={isMenuPinned && <View style={styles.pinnedMenu}>{menu}</View>}
       items={listedWearers}
       renderItem={renderWearer}
       listHeader={
         <CardSegment position="top">
-          {hasWearers && <GaugeSpacer />}
-          <StatusLine />
+          {hasSummary && <GaugeSpacer />}
+          {!isSearching && <StatusLine />}
           <UrgentProblemNotices />
           {hasFilters && <WearerFilters filter={filter} onChange={setFilter} />}
           <UnlistedAlerts listedWearers={listedWearers} />
@@ -128,9 +133,11 @@ export function GuardianHomeScreen({
             )}
           </CardSegment>
           <PendingRequestsCard />
-          {isCompact && menu}
+          {!isMenuPinned && menu}
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({pinnedMenu: {margin: -SPACING.md}});

@@ -7,7 +7,7 @@ import {useRefresh} from '../../hooks/useRefresh';
 import type {RouteProps} from '../../navigation/routes';
 import {useGetHistoryInfiniteQuery} from '../../services/events.api';
 import {LoadState} from '../shared/LoadState';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {ListScreen} from '../shared/Screen';
 import {HistoryFilters, type HistoryFilter} from './HistoryFilters';
 import {HistoryRow} from './HistoryRow';

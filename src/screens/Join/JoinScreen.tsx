@@ -13,7 +13,7 @@ import {useRequestLinkMutation} from '../../services/links.api';
 import {Form} from '../shared/Form';
 import {FormField} from '../shared/FormField';
 import {HomeButton} from '../shared/HomeButton';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 
 const REQUEST_APPEARANCES = {

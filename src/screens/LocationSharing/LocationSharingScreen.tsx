@@ -16,7 +16,7 @@ import {useRuntime} from '../../hooks/useRuntime';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import type {RouteProps} from '../../navigation/routes';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 
 function LastFixFacts(): ReactNode {

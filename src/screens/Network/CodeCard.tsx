@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatWearerCode} from '../../../domain/wearerCode';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {ButtonPair} from '../../components/ButtonPair';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {showToast} from '../../components/ToastHost';
@@ -27,7 +27,7 @@ function CodeActions({formattedCode}: {formattedCode: string}): ReactNode {
   });
   return (
     <>
-      <ButtonPair>
+      <ButtonRow>
         <Button
           icon="copy"
           label={t('network.copy')}
@@ -43,7 +43,7 @@ function CodeActions({formattedCode}: {formattedCode: string}): ReactNode {
             shareText(t('network.invitation', {code: formattedCode}))
           }
         />
-      </ButtonPair>
+      </ButtonRow>
       <ConfirmButton
         variant="link"
         label={t('network.regenerate.label')}

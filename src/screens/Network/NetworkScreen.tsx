@@ -16,7 +16,7 @@ import {useWearerManagers} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
 import {useAppNavigation} from '../../navigation/routes';
 import {ServerDataLoadState} from '../shared/LoadState';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 import {CodeCard} from './CodeCard';
 import {GuardianItem} from './GuardianItem';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Link, LinkPermissions} from '../../../domain/link';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {ButtonPair} from '../../components/ButtonPair';
+import {ButtonRow} from '../../components/ButtonRow';
 import {ToggleRow} from '../../components/ToggleRow';
 import {useLinkUpdate} from '../../hooks/useLinkUpdate';
 
@@ -49,7 +49,7 @@ export function RequestItem({link, canApprove}: RequestItemProps): ReactNode {
               }
             />
           ))}
-          <ButtonPair>
+          <ButtonRow>
             {declineButton}
             <Button
               label={t('network.approve')}
@@ -57,7 +57,7 @@ export function RequestItem({link, canApprove}: RequestItemProps): ReactNode {
               isBusy={isApproving}
               onPress={() => approveLink({status: 'active', ...permissions})}
             />
-          </ButtonPair>
+          </ButtonRow>
         </>
       ) : (
         declineButton

@@ -7,7 +7,6 @@ import {
 import type {ResetCodeDelivery} from '../../../domain/user';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {useForm} from '../../hooks/useForm';
 import {useRuntime} from '../../hooks/useRuntime';
@@ -18,7 +17,7 @@ import {
 } from '../../services/auth.api';
 import {Form} from '../shared/Form';
 import {FormField} from '../shared/FormField';
-import {Screen} from '../shared/Screen';
+import {OnboardingLayout} from './OnboardingLayout';
 
 /** `delivery` is set once a code has been requested. */
 type ResetProgress = {email: string} & Partial<ResetCodeDelivery>;
@@ -93,6 +92,7 @@ function NewPasswordForm({
 }
 
 export function ForgotPasswordScreen({
+  navigation,
   route,
 }: RouteProps<'ForgotPassword'>): ReactNode {
   const {t} = useTranslation();
@@ -100,21 +100,21 @@ export function ForgotPasswordScreen({
     route.params,
   );
   return (
-    <Screen title={t('fields.password')}>
-      <Card title={t('onboarding.reset.title')}>
-        {delivery ? (
-          <>
-            <NewPasswordForm email={email} delivery={delivery} />
-            <Button
-              variant="link"
-              label={t('fields.requestNewCode')}
-              onPress={() => setProgress({email})}
-            />
-          </>
-        ) : (
-          <CodeRequestForm email={email} onRequested={setProgress} />
-        )}
-      </Card>
-    </Screen>
+    <OnboardingLayout
+      title={t('onboarding.reset.title')}
+      onBack={() => navigation.goBack()}>
+      {delivery ? (
+        <>
+          <NewPasswordForm email={email} delivery={delivery} />
+          <Button
+            variant="link"
+            label={t('fields.requestNewCode')}
+            onPress={() => setProgress({email})}
+          />
+        </>
+      ) : (
+        <CodeRequestForm email={email} onRequested={setProgress} />
+      )}
+    </OnboardingLayout>
   );
 }

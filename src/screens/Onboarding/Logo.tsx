@@ -11,10 +11,12 @@ const MIN_HEIGHT = 150;
 /** The height that the sign-in card and its margins need. */
 const RESERVED_HEIGHT = 520;
 
-export function Logo(): ReactNode {
+export function Logo({isSmall}: {isSmall: boolean}): ReactNode {
   const {t} = useTranslation();
   const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
-  const height = Math.max(MIN_HEIGHT, Math.min(MAX_SIZE, availableHeight));
+  const height = isSmall
+    ? MIN_HEIGHT
+    : Math.max(MIN_HEIGHT, Math.min(MAX_SIZE, availableHeight));
   const leafStyle = [
     StyleSheet.absoluteFill,
     styles.leaf,
@@ -30,9 +32,11 @@ export function Logo(): ReactNode {
       <AppText role="heading" variant="display" color={COLORS.white}>
         {t('common.appName')}
       </AppText>
-      <AppText variant="small" color={COLORS.white} maxScale={1} isCentered>
-        {t('onboarding.tagline')}
-      </AppText>
+      {height > MIN_HEIGHT && (
+        <AppText variant="small" color={COLORS.white} maxScale={1} isCentered>
+          {t('onboarding.tagline')}
+        </AppText>
+      )}
     </View>
   );
 }

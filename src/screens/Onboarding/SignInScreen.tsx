@@ -11,7 +11,7 @@ import type {RouteProps} from '../../navigation/routes';
 import {useSignInMutation} from '../../services/auth.api';
 import {Form} from '../shared/Form';
 import {FormField} from '../shared/FormField';
-import {SignInLayout} from './SignInLayout';
+import {OnboardingLayout} from './OnboardingLayout';
 
 export function SignInScreen({navigation}: RouteProps<'SignIn'>): ReactNode {
   const {t} = useTranslation();
@@ -27,7 +27,7 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>): ReactNode {
   });
 
   return (
-    <SignInLayout>
+    <OnboardingLayout>
       {signOutReason && (
         <Notice
           tone={signOutReason === 'expired' ? 'warning' : 'info'}
@@ -62,6 +62,6 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>): ReactNode {
           navigation.navigate('ForgotPassword', {email: form.values.email})
         }
       />
-    </SignInLayout>
+    </OnboardingLayout>
   );
 }

@@ -15,8 +15,7 @@ import {useSignUpMutation} from '../../services/auth.api';
 import {Form} from '../shared/Form';
 import {FormField} from '../shared/FormField';
 import {ProfileFields} from '../shared/ProfileFields';
-import {Screen} from '../shared/Screen';
-import {LeafCard} from './SignInLayout';
+import {OnboardingLayout} from './OnboardingLayout';
 
 export function SignUpScreen({navigation}: RouteProps<'SignUp'>): ReactNode {
   const {t, i18n} = useTranslation();
@@ -44,54 +43,52 @@ export function SignUpScreen({navigation}: RouteProps<'SignUp'>): ReactNode {
   });
 
   return (
-    <Screen title={t('onboarding.signUp.title')}>
-      <LeafCard>
-        <Form form={form} submitLabel={t('onboarding.signUp.submit')}>
-          <ProfileFields form={form} />
-          <FormField
-            form={form}
-            name="email"
-            kind="email"
-            label={t('fields.email')}
-          />
-          <FormField
-            form={form}
-            name="password"
-            kind="newPassword"
-            label={t('fields.password')}
-          />
-          <AppText variant="strong">{t('onboarding.signUp.role')}</AppText>
-          <RadioGroup
-            label={t('onboarding.signUp.role')}
-            options={ROLES.map(role => ({
-              value: role,
-              label: t(`onboarding.roles.${role}.label`),
-              description: t(`onboarding.roles.${role}.description`),
-            }))}
-            value={form.values.role}
-            onChange={role => form.setValue('role', role)}
-          />
-          <FieldError
-            message={
-              form.getError('role') && t('onboarding.signUp.roleRequired')
-            }
-          />
-          <AppText variant="small">{t('onboarding.signUp.roleHint')}</AppText>
-          <Button
-            variant="link"
-            label={t('onboarding.signUp.readTerms')}
-            icon="file-text"
-            onPress={() => navigation.navigate('Terms')}
-          />
-          <ChoiceRow
-            role="checkbox"
-            label={t('onboarding.signUp.consent')}
-            isChecked={form.values.consent}
-            onPress={() => form.setValue('consent', !form.values.consent)}
-          />
-          <FieldError message={form.getError('consent')} />
-        </Form>
-      </LeafCard>
-    </Screen>
+    <OnboardingLayout
+      title={t('onboarding.signUp.title')}
+      onBack={() => navigation.goBack()}>
+      <Form form={form} submitLabel={t('onboarding.signUp.submit')}>
+        <ProfileFields form={form} />
+        <FormField
+          form={form}
+          name="email"
+          kind="email"
+          label={t('fields.email')}
+        />
+        <FormField
+          form={form}
+          name="password"
+          kind="newPassword"
+          label={t('fields.password')}
+        />
+        <AppText variant="strong">{t('onboarding.signUp.role')}</AppText>
+        <RadioGroup
+          label={t('onboarding.signUp.role')}
+          options={ROLES.map(role => ({
+            value: role,
+            label: t(`onboarding.roles.${role}.label`),
+            description: t(`onboarding.roles.${role}.description`),
+          }))}
+          value={form.values.role}
+          onChange={role => form.setValue('role', role)}
+        />
+        <FieldError
+          message={form.getError('role') && t('onboarding.signUp.roleRequired')}
+        />
+        <AppText variant="small">{t('onboarding.signUp.roleHint')}</AppText>
+        <Button
+          variant="link"
+          label={t('onboarding.signUp.readTerms')}
+          icon="file-text"
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <ChoiceRow
+          role="checkbox"
+          label={t('onboarding.signUp.consent')}
+          isChecked={form.values.consent}
+          onPress={() => form.setValue('consent', !form.values.consent)}
+        />
+        <FieldError message={form.getError('consent')} />
+      </Form>
+    </OnboardingLayout>
   );
 }

@@ -15,7 +15,7 @@ import {useRefresh} from '../../hooks/useRefresh';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/routes';
 import {ServerDataLoadState} from '../shared/LoadState';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 
 function AccessCard({link}: {link: Link}): ReactNode {

@@ -53,9 +53,11 @@ export function ConfirmEmailScreen(): ReactNode {
       <UserCard>
         {({email}) => (
           <>
-            <AppText>
-              {t('checklist.problems.emailUnconfirmed.message')}
-            </AppText>
+            {!isCodeSent && (
+              <AppText>
+                {t('checklist.problems.emailUnconfirmed.message')}
+              </AppText>
+            )}
             <AppText variant="strong">
               {t(
                 isCodeSent

@@ -13,7 +13,7 @@ import {useAction} from '../../hooks/useAction';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useAppNavigation} from '../../navigation/routes';
 import {useUpdateUserMutation} from '../../services/user.api';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 import {DataCard} from './DataCard';
 import {SessionCard} from './SessionCard';

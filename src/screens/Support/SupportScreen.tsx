@@ -10,7 +10,7 @@ import {Card} from '../../components/Card';
 import {Disclosure} from '../../components/Disclosure';
 import {useRefresh} from '../../hooks/useRefresh';
 import type {RouteProps} from '../../navigation/routes';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 import {TicketsCard} from './TicketsCard';
 

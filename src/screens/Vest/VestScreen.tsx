@@ -15,7 +15,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {ActivityCard} from '../shared/activity/ActivityCard';
 import {ArmToggle} from '../shared/ArmToggle';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 import {VestFacts} from '../shared/VestFacts';
 import {VestHero} from '../shared/VestHero';

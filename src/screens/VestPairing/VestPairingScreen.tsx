@@ -13,7 +13,7 @@ import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
 import {ArmToggle} from '../shared/ArmToggle';
 import {HomeButton} from '../shared/HomeButton';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 import {VestFacts} from '../shared/VestFacts';
 import {VestScan} from './VestScan';

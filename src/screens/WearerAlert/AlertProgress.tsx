@@ -84,6 +84,8 @@ export function AlertProgress({alert}: {alert: WearerAlert}): ReactNode {
   }
   return (
     <Screen
+      // Remounting scrolls back to the top, where the new stage is named.
+      key={stage}
       title={screenTitle}
       gradient={isTest || stage === 'acknowledged' ? 'standard' : 'alarm'}
       hero={<TitleHero title={title} subtitle={message} />}

@@ -27,7 +27,7 @@ import {SmsButton} from './SmsButton';
 
 const TICK_INTERVAL_MS = 250;
 const ANNOUNCEMENT_INTERVAL_S = 10;
-const MIN_RING_SIZE = 130;
+const MIN_RING_SIZE = 122;
 const MAX_RING_SIZE = 250;
 /** The height that the text above and below the ring needs. */
 const TEXT_HEIGHT = 180;

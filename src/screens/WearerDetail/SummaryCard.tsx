@@ -13,7 +13,7 @@ import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {SPACING} from '../../theme';
 import {AlertNotice} from '../shared/AlertNotice';
 import {CallButton} from '../shared/CallButton';
-import {ProblemNotices} from '../shared/ProblemNotice';
+import {ProblemNotices} from '../shared/ProblemNotices';
 import {useWearerChips} from '../../hooks/useWearerChips';
 import {VestProblemNotices} from '../shared/VestProblemNotices';
 

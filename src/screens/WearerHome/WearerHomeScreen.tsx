@@ -12,7 +12,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/routes';
 import {ArmToggle} from '../shared/ArmToggle';
 import {HomeMenu} from '../shared/HomeMenu';
-import {UrgentProblemNotices} from '../shared/ProblemNotice';
+import {UrgentProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 import {StatusLine} from '../shared/StatusLine';
 import {VestHero} from '../shared/VestHero';

@@ -1,6 +1,8 @@
 import {
   useIsFocused,
+  StackActions,
   usePreventRemove,
+  useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
@@ -30,12 +32,19 @@ export function Form<Values>({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const route = useRoute();
+  const isFocused = useIsFocused();
   // Without the focus, goBack would close an alert that opened during the save.
-  const canClose = useIsFocused() && form.isSaved;
+  const canClose = isFocused && form.isSaved;
 
-  usePreventRemove(form.hasUnsavedChanges, ({data}) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(form.hasUnsavedChanges, ({data}) => {
+    if (isFocused) {
+      setBlockedAction(data.action);
+    } else {
+      // An alert interrupted the typing: leaving it returns to the form.
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
+    }
+  });
   useEffect(() => {
     if (canClose && closingMessage) {
       showToast('info', closingMessage);

@@ -65,7 +65,7 @@ export function PositionCard({
 
 const styles = StyleSheet.create({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
-  map: {height: 230},
+  map: {height: 200},
   caption: {
     flexDirection: 'row',
     padding: SPACING.sm,

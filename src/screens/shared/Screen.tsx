@@ -13,6 +13,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Backdrop} from '../../components/Backdrop';
+import {DialogBannerContext} from '../../components/Dialog';
 import {Header} from '../../components/Header';
 import {selectRole} from '../../core/protection';
 import {useAppSelector} from '../../hooks/useStore';
@@ -45,7 +46,7 @@ function Frame({
 }: FrameProps): ReactNode {
   const navigation = useAppNavigation();
   const isHome = useRoute().name === 'Home';
-  const isGuardian = useAppSelector(selectRole) === 'guardian';
+  const alertBar = useAppSelector(selectRole) === 'guardian' && <AlertBar />;
   const {bottom, left, right} = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [heroHeight, setHeroHeight] = useState(0);
@@ -54,7 +55,7 @@ function Frame({
 
   const scrollProps: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
-    style: [styles.body, sideInsets],
+    style: [styles.fill, sideInsets],
     contentContainerStyle: [styles.content, !footer && bottomInset],
     refreshControl: refresh && (
       <RefreshControl
@@ -74,7 +75,7 @@ function Frame({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <StatusBar barStyle="light-content" />
       <Backdrop gradient={gradient} darkHeight={headerHeight + heroHeight} />
       <View
@@ -83,13 +84,13 @@ function Frame({
           title={title}
           onBack={isHome ? undefined : () => navigation.goBack()}
         />
-        {isGuardian && <AlertBar />}
+        {alertBar}
       </View>
-      {renderBody(scrollProps, measuredHero)}
+      <DialogBannerContext value={alertBar}>
+        {renderBody(scrollProps, measuredHero)}
+      </DialogBannerContext>
       {footer && (
-        <View style={[styles.content, styles.stack, sideInsets, bottomInset]}>
-          {footer}
-        </View>
+        <View style={[styles.footer, sideInsets, bottomInset]}>{footer}</View>
       )}
     </KeyboardAvoidingView>
   );
@@ -154,9 +155,15 @@ export function ListScreen<Item extends {id: string}>({
 }
 
 const styles = StyleSheet.create({
-  screen: {flex: 1, backgroundColor: COLORS.background},
-  body: {flex: 1},
+  fill: {flex: 1},
   content: {padding: SPACING.md},
   stack: {gap: SPACING.md},
   hero: {zIndex: 1},
+  footer: {
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.divider,
+    backgroundColor: COLORS.white,
+  },
 });

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -7,16 +8,24 @@ import {
   View,
 } from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {COLORS, RADII, SPACING} from '../../theme';
 import {useLayout} from '../../theme/layout';
 import {Logo} from './Logo';
 
-export function LeafCard({children}: {children: ReactNode}): ReactNode {
-  return <Card style={styles.card}>{children}</Card>;
+interface OnboardingLayoutProps {
+  title?: string;
+  onBack?: () => void;
+  children: ReactNode;
 }
 
-export function SignInLayout({children}: {children: ReactNode}): ReactNode {
+export function OnboardingLayout({
+  title,
+  onBack,
+  children,
+}: OnboardingLayoutProps): ReactNode {
+  const {t} = useTranslation();
   const {isCompact} = useLayout();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -26,11 +35,27 @@ export function SignInLayout({children}: {children: ReactNode}): ReactNode {
         <View style={[styles.circle, styles.lowerCircle]} />
       </View>
       <SafeAreaView style={styles.fill}>
+        {onBack && (
+          <View style={styles.back}>
+            <Button
+              variant="link"
+              icon="chevron-left"
+              label={t('common.back')}
+              onPress={onBack}
+            />
+          </View>
+        )}
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, isCompact && styles.compact]}>
-          <Logo />
-          <LeafCard>{children}</LeafCard>
+          contentContainerStyle={[
+            styles.content,
+            isCompact && styles.compact,
+            onBack && styles.belowBack,
+          ]}>
+          <Logo isSmall={onBack !== undefined} />
+          <Card title={title} style={styles.card}>
+            {children}
+          </Card>
         </ScrollView>
       </SafeAreaView>
     </KeyboardAvoidingView>
@@ -49,6 +74,7 @@ const styles = StyleSheet.create({
   },
   upperCircle: {top: -190, right: -300},
   lowerCircle: {bottom: -150, left: -350},
+  back: {alignItems: 'flex-start'},
   content: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -56,6 +82,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   compact: {paddingHorizontal: SPACING.md},
+  belowBack: {justifyContent: 'flex-start', paddingTop: 0},
   card: {
     paddingVertical: SPACING.xl,
     borderRadius: RADII.leaf,

@@ -1,0 +1,20 @@
+import {Children, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../theme';
+
+/** Puts buttons side by side, or on separate lines if their labels do not fit. */
+export function ButtonRow({children}: {children: ReactNode}): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        child => child && <View style={styles.cell}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
+  cell: {flexGrow: 1, maxWidth: '100%'},
+});
