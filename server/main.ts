@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
 import {migrateDatabase} from './db/migrate';
 import {createLogger} from './logger';
@@ -22,10 +21,10 @@ try {
   const settings = readServerSettings(process.env);
   await migrateDatabase(settings.databaseUrl, MIGRATIONS_DIRECTORY);
   const server = await startServer({...settings, logger});
-  const stopSignal = Promise.race([
-    once(process, 'SIGTERM'),
-    once(process, 'SIGINT'),
-  ]);
+  // Not `once`: under npm, a signal to the process group arrives twice.
+  const stopSignal = new Promise(resolve =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
   logger.info({host: settings.host, port: server.port}, 'Server listening');
   await stopSignal;
   await server.stop();

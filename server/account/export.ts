@@ -1,5 +1,5 @@
 import {Readable} from 'node:stream';
-import {and, eq, gte, sql} from 'drizzle-orm';
+import {and, eq, gte, not, sql} from 'drizzle-orm';
 import type {Alert} from '../../domain/alert';
 import type {Page} from '../../domain/api';
 import type {WearerEvent} from '../../domain/event';
@@ -10,6 +10,8 @@ import {
   activityIntervals,
   alertReceipts,
   fixes,
+  IS_LINK_OPEN,
+  links,
   sessions,
   tickets,
   vestColumns,
@@ -30,6 +32,17 @@ type PageReader = (
   cursor?: string,
 ) => Promise<Page<object>>;
 
+/** Omits the other user, whom an ended link no longer shows. */
+function listEndedLinks(tx: UserTransaction): Promise<object[]> {
+  const {userId, role} = tx.caller;
+  return tx.withOwnerRights(({db}) =>
+    db
+      .select({id: links.id, status: links.status, createdAt: links.createdAt})
+      .from(links)
+      .where(and(eq(links[`${role}Id`], userId), not(IS_LINK_OPEN))),
+  );
+}
+
 /** Reads everything but the wearer's events, alerts and fixes. */
 async function readSummary(tx: UserTransaction): Promise<object> {
   const {db, now, caller} = tx;
@@ -48,6 +61,7 @@ async function readSummary(tx: UserTransaction): Promise<object> {
     code: wearerCode?.code ?? null,
     vest,
     links: (await listLinks(tx)).items,
+    endedLinks: await listEndedLinks(tx),
     sessions: await db
       .select()
       .from(sessions)

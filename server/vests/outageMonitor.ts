@@ -96,6 +96,7 @@ async function advanceDueVests(
 /** Reports armed vests that have not been seen, whether the vest or the phone failed. */
 export function createOutageMonitor(context: ServerContext): Job {
   let availableSinceMs: number | undefined;
+  let lastSuccessMs = 0;
   return createJob(context, {
     name: 'outageMonitor',
     intervalMs: SECOND_MS,
@@ -108,9 +109,14 @@ export function createOutageMonitor(context: ServerContext): Job {
           ? toIsoTime(availableSinceMs - HEARTBEAT_INTERVAL_MS)
           : undefined;
       try {
-        return await advanceDueVests(context, uploadedAfter);
+        const dueAt = await advanceDueVests(context, uploadedAfter);
+        lastSuccessMs = nowMs;
+        return dueAt;
       } catch (error) {
-        availableSinceMs = undefined;
+        // Brief failures cause no false outage, and must not postpone real ones.
+        if (nowMs - lastSuccessMs > HEARTBEAT_INTERVAL_MS) {
+          availableSinceMs = undefined;
+        }
         throw error;
       }
     },

@@ -1,4 +1,11 @@
 import {ERROR_STATUSES} from '../../../domain/api';
+import {systemClock} from '../../../domain/clock';
+import {
+  createEmailChannel,
+  createSmtpTransport,
+} from '../../../server/notifications/emailChannel';
+import {createRelayChannel} from '../../../server/notifications/relayChannel';
+import {startRelayServer, startSmtpServer} from './loopbackServers';
 import {startTestServer} from './testServer';
 import {addTestGuardian, createTestWearer, requestTestLink} from './testUsers';
 
@@ -44,4 +51,44 @@ export async function flushGuardianSocket(server, guardian, socket) {
     socket.events.findIndex(({payload}) => payload.id === link.id),
     1,
   );
+}
+
+export const TEST_RELAY_SECRET = 'test-relay-secret';
+
+/** Like `useTestServer`, with a real `smtp` server and `relay` on loopback. */
+export function useTestServerWithChannels() {
+  const server = useTestServer(async () => {
+    const [smtp, relay] = await Promise.all([
+      startSmtpServer(),
+      startRelayServer(),
+    ]);
+    Object.assign(server, {smtp, relay});
+    const transport = createSmtpTransport(
+      new URL(smtp.url),
+      'Vestline <alerts@example.org>',
+    );
+    return {
+      channels: {
+        email: createEmailChannel(transport),
+        relay: createRelayChannel(
+          new URL(relay.url),
+          TEST_RELAY_SECRET,
+          systemClock,
+        ),
+      },
+    };
+  });
+  afterAll(() => Promise.all([server.smtp.close(), server.relay.close()]));
+  return server;
+}
+
+/** Returns a function that registers a cleanup; they run after each test, last first. */
+export function useCleanup() {
+  const cleanups = [];
+  afterEach(async () => {
+    for (const runCleanup of cleanups.splice(0).reverse()) {
+      await runCleanup();
+    }
+  });
+  return cleanup => cleanups.push(cleanup);
 }

@@ -17,11 +17,17 @@ export async function startTestServer({
 } = {}) {
   const serverDatabase = database ?? (await createTestDatabase());
   const logLines = [];
+  let pendingAdvance = Promise.resolve();
   const options = {
     databaseUrl: serverDatabase.url,
     encryptionKeys: [TEST_ENCRYPTION_KEY],
     jwtSecret: TEST_JWT_SECRET,
-    clock,
+    clock: {
+      getTime: clock.getTime,
+      // Jobs wait for the end of `advanceTime`, so that none runs at an arbitrary time within it.
+      scheduleTimeout: (callback, delayMs) =>
+        clock.scheduleTimeout(() => pendingAdvance.then(callback), delayMs),
+    },
     logger: createLogger('warn', {write: line => logLines.push(line)}),
     channels: {},
     host: '127.0.0.1',
@@ -56,7 +62,8 @@ export async function startTestServer({
     runDueJobs: async () => runningServer?.runDueJobs(),
     /** Advances the fake clock, then waits like `runDueJobs`. */
     advanceTime: async durationMs => {
-      await clock.advanceTime(durationMs);
+      pendingAdvance = clock.advanceTime(durationMs);
+      await pendingAdvance;
       await runningServer?.runDueJobs();
     },
     close: async () => {

@@ -126,3 +126,16 @@ export async function addTestGuardian(
   });
   return {...guardian, linkId: link.id};
 }
+
+/** Returns a client with a new login session of `user`, as on another phone. */
+export async function signInTestUser(
+  server,
+  {email},
+  password = TEST_PASSWORD,
+) {
+  const {token} = await createApiClient(server).post('/auth/login', {
+    email,
+    password,
+  });
+  return createApiClient(server, {token});
+}
