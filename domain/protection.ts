@@ -37,7 +37,7 @@ const SUPERSEDING_PROBLEMS: Partial<Record<Problem, Problem[]>> = {
   vestDisconnected: ['bluetoothDenied', 'bluetoothOff'],
 };
 
-export type CheckName =
+type CheckName =
   | 'bluetooth'
   | 'vest'
   | 'guardians'
@@ -52,7 +52,7 @@ export type CheckName =
 
 type CheckResult = Problem | 'passed' | 'pending';
 
-export interface Check {
+interface Check {
   name: CheckName;
   result: CheckResult;
 }
@@ -60,7 +60,7 @@ export interface Check {
 type PermissionState = 'granted' | 'denied' | 'blocked' | 'notApplicable';
 
 /** A null or absent value has not been read yet. */
-export interface ChecklistInput {
+interface ChecklistInput {
   user: Pick<User, 'phone' | 'emergencyNote' | 'emailStatus'> | null;
   isServerReachable: boolean | null;
   permissions: Partial<
@@ -68,7 +68,7 @@ export interface ChecklistInput {
   >;
 }
 
-export interface WearerChecklistInput extends ChecklistInput {
+interface WearerChecklistInput extends ChecklistInput {
   isBluetoothOn: boolean | null;
   isVestConnected: boolean;
   /** Null when no vest is paired. */
@@ -76,7 +76,7 @@ export interface WearerChecklistInput extends ChecklistInput {
   links: Pick<Link, 'status' | 'reachability'>[] | null;
 }
 
-export interface ProtectionSummary {
+interface ProtectionSummary {
   status: 'protected' | 'pending' | 'unprotected';
   /** The blocking and urgent problems, without those that another supersedes. */
   urgentProblems: Problem[];

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {COLORS, RADII, SPACING, TONES} from '../theme';
+import {COLORS, RADII, SIZES, SPACING, TONES} from '../theme';
 import {useLayout} from '../theme/layout';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -51,6 +51,7 @@ export function ChoiceRow({
 
 const styles = StyleSheet.create({
   choice: {
+    minHeight: SIZES.control,
     padding: SPACING.md,
     borderWidth: 2,
     borderColor: COLORS.divider,
@@ -58,5 +59,5 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   checked: {borderColor: COLORS.primary, backgroundColor: TONES.info.fill},
-  labels: {flex: 1},
+  labels: {flexShrink: 1},
 });

@@ -1,14 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext, useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLORS, RADII, SPACING} from '../theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 
-/** Content that no dialog may hide, and which is therefore repeated above it. */
-export const DialogBannerContext = createContext<ReactNode>(null);
+/** The height at the top of the window that a dialog leaves uncovered. */
+export const DialogInsetContext = createContext(0);
 
 interface DialogProps {
   title: string;
@@ -29,7 +36,7 @@ export function Dialog({
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const navigation = useNavigation();
-  const banner = useContext(DialogBannerContext);
+  const topInset = Math.max(useContext(DialogInsetContext), top);
   // A Modal covers every screen, including a countdown that opens after it.
   useEffect(
     () => navigation.addListener('blur', onDismiss),
@@ -37,6 +44,15 @@ export function Dialog({
   );
   useEffect(() => Keyboard.dismiss(), []);
 
+  const dismissButton = (
+    <View style={styles.footer}>
+      <Button
+        variant="secondary"
+        label={dismissLabel ?? t('common.cancel')}
+        onPress={onDismiss}
+      />
+    </View>
+  );
   return (
     <Modal
       transparent
@@ -44,23 +60,26 @@ export function Dialog({
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onDismiss}>
-      <View style={[styles.scrim, {paddingTop: top, paddingBottom: bottom}]}>
-        {banner}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={{height: topInset}}
+        onPress={onDismiss}
+      />
+      <View style={[styles.scrim, {paddingBottom: bottom}]}>
         <View style={styles.dialog} onAccessibilityEscape={onDismiss}>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            {message !== undefined && <AppText>{message}</AppText>}
-            {children}
+          <ScrollView tabIndex={0}>
+            <View style={styles.content}>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {message !== undefined && <AppText>{message}</AppText>}
+              {children}
+            </View>
+            {/* Pinned below a question, it could seem to be the only answer. */}
+            {message !== undefined && dismissButton}
           </ScrollView>
-          <View style={styles.footer}>
-            <Button
-              variant="secondary"
-              label={dismissLabel ?? t('common.cancel')}
-              onPress={onDismiss}
-            />
-          </View>
+          {message === undefined && dismissButton}
         </View>
       </View>
     </Modal>
@@ -71,8 +90,7 @@ const styles = StyleSheet.create({
   scrim: {flex: 1, justifyContent: 'center', backgroundColor: COLORS.scrim},
   dialog: {
     flexShrink: 1,
-    marginHorizontal: SPACING.md,
-    marginVertical: 32,
+    margin: SPACING.md,
     borderRadius: RADII.card,
     backgroundColor: COLORS.white,
     overflow: 'hidden',

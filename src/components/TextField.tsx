@@ -14,7 +14,7 @@ interface FieldAction {
   onPress: () => void;
 }
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
   hint?: string;
@@ -33,6 +33,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const {t} = useTranslation();
   const {fontFamily, fontSize} = useScaledFont('body');
+  const isSearch = inputProps.inputMode === 'search';
   const descriptionId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -46,12 +47,16 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <AppText variant="strong" style={styles.inset}>
-        {label}
-      </AppText>
+      {!isSearch && (
+        <AppText variant="strong" style={styles.inset}>
+          {label}
+        </AppText>
+      )}
       <View>
         <TextInput
           aria-label={label}
+          placeholder={isSearch ? label : undefined}
+          placeholderTextColor={COLORS.secondaryText}
           aria-invalid={error !== undefined}
           aria-describedby={descriptionId}
           accessibilityHint={error ?? hint}

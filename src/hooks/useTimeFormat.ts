@@ -6,10 +6,15 @@ import {useRuntime} from './useRuntime';
 /** Renders again as time passes, so that a formatted age stays current. */
 export function useTimeFormat(): TimeFormat {
   const {t, i18n} = useTranslation();
+  const {device} = useRuntime().platform;
+  const deviceLocale = device.getLocale();
   return createTimeFormat({
     t,
-    language: i18n.language,
-    timeZone: useRuntime().platform.device.getTimeZone(),
+    // The region decides the order of day and month.
+    locale: deviceLocale.startsWith(`${i18n.language}-`)
+      ? deviceLocale
+      : i18n.language,
+    timeZone: device.getTimeZone(),
     nowMs: useNow(),
   });
 }

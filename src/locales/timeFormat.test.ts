@@ -4,7 +4,7 @@ import {createTimeFormat} from './timeFormat';
 const createFormat = timeZone =>
   createTimeFormat({
     t: createI18n().t,
-    language: 'en',
+    locale: 'en',
     timeZone,
     nowMs: Date.parse('2026-01-10T00:30Z'),
   });

@@ -17,7 +17,7 @@ export interface TimeFormat {
 
 interface TimeFormatOptions {
   t: TFunction;
-  language: string;
+  locale: string;
   timeZone: string;
   nowMs: number;
 }
@@ -33,13 +33,13 @@ const MAX_AGE_WITHOUT_YEAR_MS = 180 * DAY_MS;
 
 export function createTimeFormat({
   t,
-  language,
+  locale,
   timeZone,
   nowMs,
 }: TimeFormatOptions): TimeFormat {
   const getAgeMs = (time: IsoTime): number => nowMs - Date.parse(time);
   const formatTime = (time: IsoTime): string =>
-    formatClockTime(time, language, timeZone);
+    formatClockTime(time, locale, timeZone);
   const getLocalDate = (time: IsoTime | number): string =>
     new Date(time).toLocaleDateString('en', {timeZone});
   const isToday = (time: IsoTime): boolean =>
@@ -48,7 +48,7 @@ export function createTimeFormat({
     time: IsoTime,
     options: Intl.DateTimeFormatOptions,
   ): string =>
-    new Date(time).toLocaleDateString(language, {
+    new Date(time).toLocaleDateString(locale, {
       ...options,
       year: getAgeMs(time) > MAX_AGE_WITHOUT_YEAR_MS ? 'numeric' : undefined,
       timeZone,

@@ -51,7 +51,7 @@ export const SIZES = {
 
 export const PRESSED_OPACITY = 0.6;
 
-export const FONTS = {
+const FONTS = {
   regular: 'Poppins-Regular',
   medium: 'Poppins-Medium',
   semiBold: 'Poppins-SemiBold',

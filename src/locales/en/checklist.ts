@@ -6,7 +6,7 @@ export const checklist = {
   noProblems: 'Nothing needs fixing',
   toDo: 'To do',
   suggestions: 'Worth adding',
-  done: 'In order',
+  done: 'All set',
   status: {
     wearer: {
       protected: 'You are protected',

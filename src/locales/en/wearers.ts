@@ -5,7 +5,6 @@ export const wearers = {
   alertCaption_one: 'Alert',
   alertCaption_other: 'Alerts',
   toCheck: 'To check',
-  toCheckOnly: 'Show only “To check”',
   search: 'Search by name',
   clearSearch: 'Clear the search',
   statuses: {

@@ -72,6 +72,34 @@ function UnlistedAlerts({listedWearers}: {listedWearers: Wearer[]}): ReactNode {
   return alerts.map(alert => <AlertNotice key={alert.id} alert={alert} />);
 }
 
+interface EmptyListProps {
+  wearers: Wearer[] | null;
+  onJoin: () => void;
+}
+
+function EmptyList({wearers, onJoin}: EmptyListProps): ReactNode {
+  const {t} = useTranslation();
+  if (!wearers) {
+    return <ServerDataLoadState />;
+  }
+  return wearers.length > 0 ? (
+    <EmptyState
+      icon="search"
+      title={t('wearers.noMatch.title')}
+      message={t('wearers.noMatch.message')}
+    />
+  ) : (
+    <>
+      <EmptyState
+        icon="users"
+        title={t('wearers.empty.title')}
+        message={t('wearers.empty.message')}
+      />
+      <Button icon="user-plus" label={t('join.title')} onPress={onJoin} />
+    </>
+  );
+}
+
 export function GuardianHomeScreen({
   navigation,
 }: RouteProps<'Home'>): ReactNode {
@@ -84,18 +112,20 @@ export function GuardianHomeScreen({
   );
   const [filter, setFilter] = useState(NO_FILTER);
   const hasWearers = wearers.length > 0;
+  const hasAlert = wearers.some(wearer => wearer.status === 'alert');
   const hasFilters = wearers.length > MAX_WEARERS_WITHOUT_FILTERS;
   const listedWearers = hasFilters ? filterWearers(wearers, filter) : wearers;
   // The results need the little space that the keyboard leaves.
   const isSearching = hasFilters && filter.query !== '';
   const hasSummary = hasWearers && !isSearching;
   const isMenuPinned = !isCompact && !isSearching;
-  const joinAction = {
-    icon: 'user-plus',
-    onPress: () => navigation.navigate('Join'),
-  } as const;
+  const openJoin = (): void => navigation.navigate('Join');
   const menu = (
-    <HomeMenu roleTiles={[{...joinAction, label: t('join.open')}]} />
+    <HomeMenu
+      roleTiles={[
+        {label: t('join.open'), icon: 'user-plus', onPress: openJoin},
+      ]}
+    />
   );
 
   return (
@@ -109,7 +139,7 @@ export function GuardianHomeScreen({
       listHeader={
         <CardSegment position="top">
           {hasSummary && <GaugeSpacer />}
-          {!isSearching && <StatusLine />}
+          {!isSearching && !hasAlert && <StatusLine />}
           <UrgentProblemNotices />
           {hasFilters && <WearerFilters filter={filter} onChange={setFilter} />}
           <UnlistedAlerts listedWearers={listedWearers} />
@@ -118,18 +148,8 @@ export function GuardianHomeScreen({
       listFooter={
         <>
           <CardSegment position="bottom">
-            {!storedWearers && <ServerDataLoadState />}
-            {storedWearers && listedWearers.length === 0 && (
-              <EmptyState
-                icon={hasWearers ? 'search' : 'users'}
-                title={t(`wearers.${hasWearers ? 'noMatch' : 'empty'}.title`)}
-                message={t(
-                  `wearers.${hasWearers ? 'noMatch' : 'empty'}.message`,
-                )}
-              />
-            )}
-            {storedWearers?.length === 0 && (
-              <Button {...joinAction} label={t('join.title')} />
+            {listedWearers.length === 0 && (
+              <EmptyList wearers={storedWearers} onJoin={openJoin} />
             )}
           </CardSegment>
           <PendingRequestsCard />

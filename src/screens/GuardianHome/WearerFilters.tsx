@@ -1,8 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {WearerFilter} from '../../../domain/wearerList';
+import {ChoiceRow} from '../../components/ChoiceRow';
 import {TextField} from '../../components/TextField';
-import {ToggleRow} from '../../components/ToggleRow';
+import {SPACING} from '../../theme';
+import {useLayout} from '../../theme/layout';
 
 export const NO_FILTER: WearerFilter = {query: '', isAttentionOnly: false};
 
@@ -16,31 +19,43 @@ export function WearerFilters({
   onChange,
 }: WearerFiltersProps): ReactNode {
   const {t} = useTranslation();
+  const isRow = !useLayout().isCompact;
   const setQuery = (query: string): void => onChange({...filter, query});
   return (
-    <>
-      <TextField
-        label={t('wearers.search')}
-        inputMode="search"
-        enterKeyHint="search"
-        autoCorrect={false}
-        value={filter.query}
-        onChangeText={setQuery}
-        action={
-          filter.query
-            ? {
-                label: t('wearers.clearSearch'),
-                icon: 'x',
-                onPress: () => setQuery(''),
-              }
-            : undefined
+    <View style={[styles.filters, isRow && styles.row]}>
+      <View style={isRow && styles.search}>
+        <TextField
+          label={t('wearers.search')}
+          inputMode="search"
+          enterKeyHint="search"
+          autoCorrect={false}
+          value={filter.query}
+          onChangeText={setQuery}
+          action={
+            filter.query
+              ? {
+                  label: t('wearers.clearSearch'),
+                  icon: 'x',
+                  onPress: () => setQuery(''),
+                }
+              : undefined
+          }
+        />
+      </View>
+      <ChoiceRow
+        role="checkbox"
+        label={t('wearers.toCheck')}
+        isChecked={filter.isAttentionOnly}
+        onPress={() =>
+          onChange({...filter, isAttentionOnly: !filter.isAttentionOnly})
         }
       />
-      <ToggleRow
-        label={t('wearers.toCheckOnly')}
-        isOn={filter.isAttentionOnly}
-        onToggle={isAttentionOnly => onChange({...filter, isAttentionOnly})}
-      />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: {gap: SPACING.sm},
+  row: {flexDirection: 'row', alignItems: 'flex-start'},
+  search: {flex: 1},
+});

@@ -73,6 +73,11 @@ function AccountRows({user}: {user: User}): ReactNode {
         label={t('settings.password.change')}
         onPress={() => navigation.navigate('ChangePassword')}
       />
+      <MenuRow
+        icon="list-checks"
+        label={t('checklist.title')}
+        onPress={() => navigation.navigate('Checklist')}
+      />
       <LanguageRow />
     </>
   );

@@ -44,15 +44,24 @@ function Announcement({seconds}: {seconds: number}): ReactNode {
   );
 }
 
-export function Countdown({alert}: {alert: WearerAlert}): ReactNode {
+interface TimerProps {
+  alert: WearerAlert;
+  seconds: number;
+  isOverdue: boolean;
+  /** Undefined until the links are fetched. */
+  guardianCount: number | undefined;
+}
+
+/** Takes the height that the buttons leave, and scrolls if that is too little. */
+function Timer({
+  alert,
+  seconds,
+  isOverdue,
+  guardianCount,
+}: TimerProps): ReactNode {
   const {t} = useTranslation();
   const {isCompact} = useLayout();
-  const {cancelAlert, sendAlert} = useWearerManagers().alertManager;
-  const guardianCount = useAppSelector(selectActiveLinks)?.length;
   const [bodyHeight, setBodyHeight] = useState(Infinity);
-  const nowMs = useNow(TICK_INTERVAL_MS);
-  const seconds = Math.ceil(getRemainingCountdownMs(alert, nowMs) / SECOND_MS);
-  const isOverdue = isConfirmationOverdue(alert, nowMs);
 
   function describeRecipients(): string {
     if (guardianCount === 0) {
@@ -67,42 +76,59 @@ export function Countdown({alert}: {alert: WearerAlert}): ReactNode {
   }
 
   return (
+    <ScrollView
+      tabIndex={0}
+      style={styles.fill}
+      contentContainerStyle={[styles.body, !isCompact && styles.spacious]}
+      onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}>
+      <View>
+        <LiveText
+          role="heading"
+          variant={isCompact ? 'headline' : 'display'}
+          {...TEXT_PROPS}
+          maxScale={1.1}>
+          {t(`wearerAlert.countdown.titles.${alert.type}`)}
+        </LiveText>
+        <AppText {...TEXT_PROPS}>{describeRecipients()}</AppText>
+      </View>
+      <RingGauge
+        size={Math.max(
+          MIN_RING_SIZE,
+          Math.min(MAX_RING_SIZE, bodyHeight - TEXT_HEIGHT),
+        )}
+        fraction={seconds && (seconds * SECOND_MS) / COUNTDOWN_MS[alert.type]}
+        color={COLORS.danger}
+        value={String(seconds)}
+        caption={t('wearerAlert.countdown.seconds', {count: seconds})}
+      />
+      <View style={styles.position}>
+        <Icon name="map-pin" size={20} color={COLORS.white} />
+        <AppText {...TEXT_PROPS}>{describePosition(alert, t)}</AppText>
+      </View>
+    </ScrollView>
+  );
+}
+
+export function Countdown({alert}: {alert: WearerAlert}): ReactNode {
+  const {t} = useTranslation();
+  const {isCompact} = useLayout();
+  const {cancelAlert, sendAlert} = useWearerManagers().alertManager;
+  const guardianCount = useAppSelector(selectActiveLinks)?.length;
+  const nowMs = useNow(TICK_INTERVAL_MS);
+  const seconds = Math.ceil(getRemainingCountdownMs(alert, nowMs) / SECOND_MS);
+  const isOverdue = isConfirmationOverdue(alert, nowMs);
+
+  return (
     <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <Gradient colors={GRADIENTS.alarm.dark} />
       <SafeAreaView style={styles.fill}>
-        <ScrollView
-          tabIndex={0}
-          style={styles.fill}
-          contentContainerStyle={[styles.body, !isCompact && styles.spacious]}
-          onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}>
-          <View>
-            <LiveText
-              role="heading"
-              variant={isCompact ? 'headline' : 'display'}
-              {...TEXT_PROPS}
-              maxScale={1.1}>
-              {t(`wearerAlert.countdown.titles.${alert.type}`)}
-            </LiveText>
-            <AppText {...TEXT_PROPS}>{describeRecipients()}</AppText>
-          </View>
-          <RingGauge
-            size={Math.max(
-              MIN_RING_SIZE,
-              Math.min(MAX_RING_SIZE, bodyHeight - TEXT_HEIGHT),
-            )}
-            fraction={
-              seconds && (seconds * SECOND_MS) / COUNTDOWN_MS[alert.type]
-            }
-            color={COLORS.danger}
-            value={String(seconds)}
-            caption={t('wearerAlert.countdown.seconds', {count: seconds})}
-          />
-          <View style={styles.position}>
-            <Icon name="map-pin" size={20} color={COLORS.white} />
-            <AppText {...TEXT_PROPS}>{describePosition(alert, t)}</AppText>
-          </View>
-        </ScrollView>
+        <Timer
+          alert={alert}
+          seconds={seconds}
+          isOverdue={isOverdue}
+          guardianCount={guardianCount}
+        />
         <View style={[styles.actions, !isCompact && styles.spacious]}>
           {guardianCount === 0 ? (
             <EmergencyCallButton variant="onDanger" size="small" />

@@ -12,7 +12,8 @@ import {selectUnansweredAlerts} from '../../core/urgentAlerts';
 import {useAlertOpener} from '../../hooks/useAlertOpener';
 import {useGuardianManager} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
-import {COLORS, RADII, SPACING} from '../../theme';
+import {COLORS, RADII, SIZES, SPACING} from '../../theme';
+import {useLayout} from '../../theme/layout';
 
 /** The bar does not scroll, so it must leave room for the screen below it. */
 const TEXT_PROPS = {color: COLORS.white, maxScale: 1.2};
@@ -22,6 +23,7 @@ export function AlertBar(): ReactNode {
   const {t} = useTranslation();
   const {params} = useRoute();
   const isFocused = useIsFocused();
+  const {isCompact} = useLayout();
   const openAlert = useAlertOpener();
   const {markAlertSeen} = useGuardianManager();
   const alerts = useAppSelector(selectUnansweredAlerts).filter(
@@ -48,7 +50,7 @@ export function AlertBar(): ReactNode {
         labels={[title, caption]}
         onPress={() => openAlert(alert.id)}
         style={styles.alert}>
-        <Icon name="siren" size={28} color={COLORS.white} />
+        {!isCompact && <Icon name="siren" size={28} color={COLORS.white} />}
         <View style={styles.labels}>
           <LiveText variant="strong" {...TEXT_PROPS}>
             {title}
@@ -64,9 +66,12 @@ export function AlertBar(): ReactNode {
           labels={[t('alert.stopSound')]}
           onPress={() => alerts.forEach(({id}) => markAlertSeen(id))}
           style={styles.silence}>
-          <AppText variant="smallStrong" {...TEXT_PROPS} isCentered>
-            {t('alert.stopSound')}
-          </AppText>
+          <Icon name="volume-x" size={26} color={COLORS.white} />
+          {!isCompact && (
+            <AppText variant="smallStrong" {...TEXT_PROPS} isCentered>
+              {t('alert.stopSound')}
+            </AppText>
+          )}
         </Touchable>
       )}
     </View>
@@ -94,7 +99,9 @@ const styles = StyleSheet.create({
   labels: {flex: 1},
   silence: {
     justifyContent: 'center',
-    width: 100,
+    alignItems: 'center',
+    minWidth: SIZES.control,
+    maxWidth: '38%',
     padding: SPACING.sm,
     backgroundColor: COLORS.text,
   },

@@ -1,5 +1,5 @@
 import {useRoute} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -13,7 +13,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Backdrop} from '../../components/Backdrop';
-import {DialogBannerContext} from '../../components/Dialog';
+import {DialogInsetContext} from '../../components/Dialog';
 import {Header} from '../../components/Header';
 import {selectRole} from '../../core/protection';
 import {useAppSelector} from '../../hooks/useStore';
@@ -44,23 +44,31 @@ function Frame({
   refresh,
   renderBody,
 }: FrameProps): ReactNode {
+  const [onRefresh, isRefreshing = false] = refresh ?? [];
   const navigation = useAppNavigation();
   const isHome = useRoute().name === 'Home';
-  const alertBar = useAppSelector(selectRole) === 'guardian' && <AlertBar />;
+  const isGuardian = useAppSelector(selectRole) === 'guardian';
   const {bottom, left, right} = useSafeAreaInsets();
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const headerRef = useRef<View>(null);
+  const [headerBottom, setHeaderBottom] = useState(0);
   const [heroHeight, setHeroHeight] = useState(0);
   const sideInsets = {marginLeft: left, marginRight: right};
   const bottomInset = {paddingBottom: bottom + SPACING.md};
+
+  function measureHeader(): void {
+    headerRef.current?.measure((_x, _y, _width, height, _pageX, pageY) =>
+      setHeaderBottom(pageY + height),
+    );
+  }
 
   const scrollProps: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
     style: [styles.fill, sideInsets],
     contentContainerStyle: [styles.content, !footer && bottomInset],
-    refreshControl: refresh && (
+    refreshControl: onRefresh && (
       <RefreshControl
-        onRefresh={refresh[0]}
-        refreshing={refresh[1]}
+        onRefresh={onRefresh}
+        refreshing={isRefreshing}
         tintColor={COLORS.white}
         colors={[COLORS.primary]}
       />
@@ -77,18 +85,17 @@ function Frame({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <StatusBar barStyle="light-content" />
-      <Backdrop gradient={gradient} darkHeight={headerHeight + heroHeight} />
-      <View
-        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
+      <Backdrop gradient={gradient} darkHeight={headerBottom + heroHeight} />
+      <View ref={headerRef} onLayout={measureHeader}>
         <Header
           title={title}
           onBack={isHome ? undefined : () => navigation.goBack()}
         />
-        {alertBar}
+        {isGuardian && <AlertBar />}
       </View>
-      <DialogBannerContext value={alertBar}>
+      <DialogInsetContext value={headerBottom}>
         {renderBody(scrollProps, measuredHero)}
-      </DialogBannerContext>
+      </DialogInsetContext>
       {footer && (
         <View style={[styles.footer, sideInsets, bottomInset]}>{footer}</View>
       )}
