@@ -91,6 +91,14 @@ export function createFakePhone(clock: Clock): FakePhone {
       copyText: text => void recordCall('copyText', text),
       shareText: text => recordCall('shareText', text),
       shareJsonFile: (_fileName, json) => recordCall('shareJsonFile', json),
+      deleteSharedFiles: () =>
+        Promise.resolve(
+          activity.setState(({systemCalls}) => ({
+            systemCalls: systemCalls.filter(
+              ({name}) => name !== 'shareJsonFile',
+            ),
+          })),
+        ),
     },
     device: {
       os: 'android',

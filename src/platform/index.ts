@@ -20,6 +20,8 @@ export interface Sharing {
   /** Both resolve when the user dismisses the share sheet without sharing. */
   shareText: (text: string) => Promise<void>;
   shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  /** Deletes the unencrypted files that `shareJsonFile` wrote. */
+  deleteSharedFiles: () => Promise<void>;
 }
 
 export interface Device {

@@ -5,11 +5,15 @@ import {
 
 jest.mock('@react-native-clipboard/clipboard', () => ({}));
 
-let native, sharing;
+let native, fileAccess, sharing;
 
 beforeEach(() => {
   native = {...createNativeModule(['open']), getConstants: () => ({})};
-  loadReactNative('ios', {RNShare: native});
+  fileAccess = {
+    ...createNativeModule(['writeFile', 'ls', 'unlink']),
+    getConstants: () => ({CacheDir: '/cache'}),
+  };
+  loadReactNative('ios', {RNShare: native, FileAccess: fileAccess});
   ({sharing} = jest.requireActual('./sharing'));
 });
 
@@ -18,12 +22,20 @@ test('shares JSON as a UTF-8 file in private storage', async () => {
   native.open.mockResolvedValue({success: true});
   await sharing.shareJsonFile('export.json', json);
 
-  const [{urls, ...options}] = native.open.mock.lastCall;
-  expect(Buffer.from(urls[0].split(',')[1], 'base64').toString()).toBe(json);
-  expect(options).toMatchObject({
-    filenames: ['export.json'],
-    useInternalStorage: true,
+  expect(fileAccess.writeFile).toHaveBeenCalledWith(
+    '/cache/export.json',
+    json,
+    'utf8',
+  );
+  expect(native.open.mock.lastCall[0]).toMatchObject({
+    urls: ['file:///cache/export.json'],
   });
+});
+
+test('deletes the shared files and no other cached file', async () => {
+  fileAccess.ls.mockResolvedValue(['export.json', 'http-cache']);
+  await sharing.deleteSharedFiles();
+  expect(fileAccess.unlink.mock.calls).toEqual([['/cache/export.json']]);
 });
 
 test('resolves on dismissal and rejects on failure', async () => {

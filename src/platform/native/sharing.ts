@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import {base64, utf8} from '@scure/base';
 import {Share} from 'react-native';
+import {Dirs, FileSystem} from 'react-native-file-access';
 import FileShare from 'react-native-share';
 import type {Sharing} from '..';
 
@@ -11,17 +11,23 @@ export const sharing: Sharing = {
     await Share.share({message: text});
   },
 
+  // The receiving app can still be reading the file after the sheet closes.
   async shareJsonFile(fileName, json) {
+    const path = `${Dirs.CacheDir}/${fileName}`;
+    await FileSystem.writeFile(path, json);
     await FileShare.open({
-      // With the singular `filename`, Android appends a second extension.
-      filenames: [fileName],
-      urls: [
-        `data:application/json;base64,${base64.encode(utf8.decode(json))}`,
-      ],
+      url: `file://${path}`,
       type: 'application/json',
-      // Other apps can read the external cache before Android 11.
-      useInternalStorage: true,
       failOnCancel: false,
     });
+  },
+
+  async deleteSharedFiles() {
+    const fileNames = await FileSystem.ls(Dirs.CacheDir);
+    await Promise.all(
+      fileNames
+        .filter(fileName => fileName.endsWith('.json'))
+        .map(fileName => FileSystem.unlink(`${Dirs.CacheDir}/${fileName}`)),
+    );
   },
 };
