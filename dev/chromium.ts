@@ -1,0 +1,25 @@
+import type {LaunchOptions} from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+/** Selects the installed browser, so that Playwright downloads none. */
+export function getChromiumOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.map(name => which.sync(name, {nothrow: true})).find(
+      Boolean,
+    );
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return {executablePath};
+}
