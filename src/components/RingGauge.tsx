@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Circle} from 'react-native-svg';
+import {CircularProgress} from 'react-native-circular-progress';
 import {COLORS} from '../theme';
 import {AppText} from './AppText';
 
@@ -27,49 +27,42 @@ export function RingGauge({
   const valueSize = centerSize * (value.length > 2 ? 0.25 : 0.38);
   const fittedSize = Math.min(valueSize, (centerSize * 1.6) / value.length);
   const captionSize = Math.min(20, Math.max(14, centerSize * 0.15));
-  const center = {cx: size / 2, cy: size / 2};
-  const ring = {
-    ...center,
-    r: (centerSize + RING_WIDTH) / 2,
-    strokeWidth: RING_WIDTH,
-  };
-  const circumference = 2 * Math.PI * ring.r;
   return (
     <View
       accessible
       role="img"
       aria-label={`${value} ${caption}`}
-      style={[styles.gauge, {width: size, height: size}]}>
-      <View style={[StyleSheet.absoluteFill, styles.drawing]}>
-        <Svg width={size} height={size}>
-          <Circle {...center} r={size / 2} fill={COLORS.white} />
-          <Circle {...ring} fill="none" stroke={COLORS.divider} />
-          <Circle
-            {...ring}
-            fill="none"
-            stroke={color}
-            strokeDasharray={[fraction * circumference, circumference]}
-          />
-          <Circle {...center} r={centerSize / 2 + 1} fill={COLORS.text} />
-        </Svg>
-      </View>
-      <AppText
-        variant="strong"
-        color={COLORS.white}
-        style={{fontSize: fittedSize, lineHeight: fittedSize * 1.25}}>
-        {value}
-      </AppText>
-      <AppText
-        color={COLORS.white}
-        style={{fontSize: captionSize, lineHeight: captionSize * 1.4}}>
-        {caption}
-      </AppText>
+      style={[styles.rim, {borderRadius: size / 2}]}>
+      <CircularProgress
+        size={size - 2 * RIM_WIDTH}
+        width={RING_WIDTH}
+        fill={fraction * 100}
+        rotation={0}
+        tintColor={color}
+        backgroundColor={COLORS.divider}
+        childrenContainerStyle={styles.center}>
+        {() => (
+          <>
+            <AppText
+              variant="strong"
+              color={COLORS.white}
+              style={{fontSize: fittedSize, lineHeight: fittedSize * 1.25}}>
+              {value}
+            </AppText>
+            <AppText
+              color={COLORS.white}
+              style={{fontSize: captionSize, lineHeight: captionSize * 1.4}}>
+              {caption}
+            </AppText>
+          </>
+        )}
+      </CircularProgress>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  gauge: {alignItems: 'center', alignSelf: 'center', justifyContent: 'center'},
-  // The stroke of an SVG circle starts at 3 o'clock.
-  drawing: {transform: [{rotate: '-90deg'}]},
+  rim: {alignSelf: 'center', padding: RIM_WIDTH, backgroundColor: COLORS.white},
+  // The shadow covers the antialiased seam between the ring and its centre.
+  center: {backgroundColor: COLORS.text, boxShadow: `0 0 0 1px ${COLORS.text}`},
 });

@@ -1,29 +1,31 @@
 import type {ReactNode} from 'react';
+import ContentLoader, {Rect} from 'react-content-loader/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {COLORS} from '../theme';
+
+const LINE_HEIGHT = 18;
+const LINE_PITCH = 32;
 
 export function Skeleton({lineCount}: {lineCount: number}): ReactNode {
   const {t} = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
-      {Array.from({length: lineCount}, (_, index) => (
-        <View
-          key={index}
-          style={[styles.line, index % 2 === 1 && styles.short]}
-        />
-      ))}
+      <ContentLoader
+        animate={false}
+        width="100%"
+        height={lineCount * LINE_PITCH}
+        backgroundColor={COLORS.divider}>
+        {Array.from({length: lineCount}, (_, index) => (
+          <Rect
+            key={index}
+            y={index * LINE_PITCH + (LINE_PITCH - LINE_HEIGHT) / 2}
+            rx={LINE_HEIGHT / 2}
+            width={index % 2 === 0 ? '90%' : '55%'}
+            height={LINE_HEIGHT}
+          />
+        ))}
+      </ContentLoader>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    width: '90%',
-    height: 18,
-    marginVertical: 7,
-    borderRadius: 9,
-    backgroundColor: COLORS.divider,
-  },
-  short: {width: '55%'},
-});
