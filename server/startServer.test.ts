@@ -53,6 +53,7 @@ test('answers 503 while the database is down, then recovers and sends the alert 
   await server.clock.advanceTime(SECOND_MS);
 
   expect(await guardianSocket.waitForEvent('alert:sent')).toMatchObject({id});
+  await guardianSocket.waitForEvent('sync:required');
   expect(await wearer.get('/health')).toEqual({status: 'ok'});
   (await reconnectingSocket).socket.close();
 });

@@ -56,10 +56,17 @@ async function createApiContext(
 
 function createJobs(context: ApiContext): Job[] {
   const sessionCheck = createSessionCheck(context);
+  const {recoveryJob, syncRequester} = context.broadcaster;
+  const peerListener = createPeerListener(context, async () => {
+    await sessionCheck.runNow();
+    syncRequester.reportLoss();
+    await syncRequester.runNow();
+  });
   return [
-    createPeerListener(context, sessionCheck.runNow),
+    peerListener,
     context.alertScheduler,
-    context.broadcaster.recoveryJob,
+    recoveryJob,
+    syncRequester,
     createOutageMonitor(context),
     ...context.outboxWorkers,
     sessionCheck,

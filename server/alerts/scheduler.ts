@@ -156,6 +156,7 @@ export function createAlertScheduler(context: ServerContext): Job {
       if (dueAt && Date.parse(dueAt) <= context.clock.getTime()) {
         await runAsOwner(context, advanceDueAlerts, 'realtime');
       }
+      // A time in the past starts the next run at once.
       return dueAt;
     },
   });

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {and, eq, not} from 'drizzle-orm';
 import type {List} from '../../domain/api';
-import {LINK_STATUSES, type Link} from '../../domain/link';
+import type {Link} from '../../domain/link';
 import {checkLinkLimits, checkLinkUpdate} from '../../domain/linkTransitions';
 import type {LinkRequest, LinkUpdate} from '../../domain/schemas/link';
 import type {Role} from '../../domain/user';
@@ -122,8 +122,7 @@ async function applyLinkUpdate(
     .for('no key update');
   const link = requireFound(lockedLink, 'link');
   throwIfRefused(checkLinkUpdate(link, update, callerRole));
-  const status =
-    LINK_STATUSES.find(name => name === update.status) ?? link.status;
+  const status = update.status ?? link.status;
   if (link.status === 'pending' && status === 'active') {
     await tx.withOwnerRights(ownerTx => assertLinkLimits(ownerTx, link));
   }

@@ -18,6 +18,7 @@ import {
 import type {Change, LoadedTopic, MessageLoader} from './changes';
 import {notifyPeers} from './peers';
 import {emitMessages} from './socketServer';
+import {createSyncRequester, type SyncRequester} from './syncRequester';
 
 /** No method rejects: the change is committed, and HTTP is authoritative. */
 export interface Broadcaster {
@@ -28,6 +29,7 @@ export interface Broadcaster {
   /** Emits `change` to the sockets of this process only. */
   emitChange: (change: Change) => Promise<void>;
   recoveryJob: Job;
+  syncRequester: SyncRequester;
 }
 
 type MessageLoaders = Record<LoadedTopic, MessageLoader>;
@@ -55,6 +57,8 @@ async function emitChanges(
   for (const change of changes) {
     if (change.topic === 'session:revoked') {
       io.in(change.id).disconnectSockets(true);
+    } else if (change.topic === 'sync:required') {
+      io.emit(change.topic, {});
     } else if (change.topic === 'link:removed') {
       const payload = {linkId: change.id, wearerId: change.wearerId};
       emitMessages(io, [
@@ -82,24 +86,33 @@ export function createBroadcaster(resources: Resources): Broadcaster {
     'alert:sent': async (db, ids) =>
       takeAnnouncements(await loadAlertRecords(db, ids)),
   };
-  const logFailure = (error: unknown): void =>
-    resources.logger.error({error}, 'Broadcast failed');
+  const syncRequester = createSyncRequester(resources, () =>
+    publishChanges([{topic: 'sync:required'}]),
+  );
   const emitChange = createBatcher((changes: Change[]) =>
-    emitChanges(resources, loaders, changes).catch(logFailure),
+    emitChanges(resources, loaders, changes).catch(handleFailure),
   );
   const forwardChange = createBatcher((changes: Change[]) =>
-    notifyPeers(resources, changes).catch(logFailure),
+    notifyPeers(resources, changes).catch(handleFailure),
   );
+
+  function handleFailure(error: unknown): void {
+    resources.logger.error({error}, 'Broadcast failed');
+    syncRequester.reportLoss();
+  }
+
+  async function publishChanges(changes: Change[]): Promise<void> {
+    await Promise.all([
+      ...changes.map(emitChange),
+      ...changes.map(forwardChange),
+    ]);
+  }
 
   return {
     emitChange,
     recoveryJob,
-    publishChanges: async changes => {
-      await Promise.all([
-        ...changes.map(emitChange),
-        ...changes.map(forwardChange),
-      ]);
-    },
+    syncRequester,
+    publishChanges,
     publishSentAlerts: records => {
       emitMessages(resources.io, takeAnnouncements(records));
       records.forEach(({id}) => void forwardChange({topic: 'alert:sent', id}));

@@ -4,12 +4,14 @@ import type {Connection} from '../db/pool';
 
 /** A topic whose messages are built from the rows as they are after the commit. */
 export type LoadedTopic =
-  Exclude<SocketEventName, 'link:removed'> | 'guardian:reachability';
+  | Exclude<SocketEventName, 'link:removed' | 'sync:required'>
+  | 'guardian:reachability';
 
 /** What a transaction publishes and server processes exchange. It holds ids only. */
 export type Change =
   | {topic: LoadedTopic; id: string}
   | {topic: 'session:revoked'; id: string}
+  | {topic: 'sync:required'}
   | {topic: 'link:removed'; id: string; userId: string; wearerId: string};
 
 export type SocketMessage = {

@@ -92,3 +92,17 @@ test('restores presence rows that a peer deleted', async () => {
     {reachability: 'app'},
   ]);
 });
+
+test('keeps a change whose broadcast failed, and asks the phones to refetch', async () => {
+  const {wearer, guardianSocket} = await createTestNetwork(server);
+  const {queryRows} = server.database;
+  // The broadcast of a heartbeat reads this column; the heartbeat itself does not.
+  await queryRows('alter table users rename phone to renamed_phone');
+  const vest = await wearer.uploadVest();
+  await queryRows('alter table users rename renamed_phone to phone');
+
+  await server.runDueJobs();
+
+  expect(await guardianSocket.waitForEvent('sync:required')).toEqual({});
+  expect(await wearer.get('/vests/current')).toEqual(vest);
+});

@@ -79,12 +79,13 @@ async function startListening(
   );
 }
 
-/** Keeps one connection listening to the other processes. Calls `onConnect` for each new one. */
+/** Keeps one connection listening to the other processes. */
 export function createPeerListener(
   context: ServerContext,
-  onConnect: () => Promise<void>,
+  onReconnect: () => Promise<void>,
 ): Job {
   let client: pg.Client | undefined;
+  let hasListened = false;
 
   async function disconnectClient(): Promise<void> {
     await client?.end();
@@ -106,7 +107,10 @@ export function createPeerListener(
       await disconnectClient();
       throw error;
     }
-    await onConnect();
+    if (hasListened) {
+      await onReconnect();
+    }
+    hasListened = true;
   }
 
   const job = createJob(context, {
