@@ -1,22 +1,27 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {AlertType} from '../../domain/alert';
+import type {AlertOutcome, AlertType} from '../../domain/alert';
+import type {EventInput} from '../../domain/event';
 import type {Position} from '../../domain/position';
 import type {IsoTime} from '../../domain/time';
 import {closeSession} from './session.slice';
 
-/** What the wearer's phone knows about an alert without the server. */
-export interface LocalAlert {
-  id: string;
+export type Fall = Pick<EventInput, 'id' | 'occurredAt' | 'dropHeightM'>;
+
+export type AlertRequest =
+  {action: 'cancel' | 'send'} | {action: 'resolve'; outcome: AlertOutcome};
+
+/** What the wearer's phone knows about an alert, with times on its own clock. */
+export interface LocalAlert extends Fall {
   type: AlertType;
-  /** This time and the others here are on the phone's clock. */
-  occurredAt: IsoTime;
   /** When the alert reached the phone. */
   openedAt: IsoTime;
   position: Position | null;
   isLocating: boolean;
   /** The latest action queued for the server. */
-  request: {action: 'cancel' | 'send' | 'resolve'; requestedAt: IsoTime} | null;
+  request: (AlertRequest & {requestedAt: IsoTime}) | null;
   isSilenced: boolean;
+  /** The latest fall that shares this alert's countdown. */
+  mergedFall?: Fall;
 }
 
 const initialState: Record<string, LocalAlert> = {};

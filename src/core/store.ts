@@ -35,6 +35,23 @@ const serverDataTransform = createTransform<ServerDataState, ServerData>(
   {whitelist: ['serverData']},
 );
 
+/** Every request changes `eventsByRequestId`, so each retry would rewrite the state. */
+function skipUnchangedWrites(storage: KeyValueStorage): KeyValueStorage {
+  let latestValue: string | undefined;
+  return {
+    ...storage,
+    setItem: async (key, value) => {
+      if (value !== latestValue) {
+        latestValue = value;
+        await storage.setItem(key, value).catch((error: unknown) => {
+          latestValue = undefined;
+          throw error;
+        });
+      }
+    },
+  };
+}
+
 interface StoreOptions {
   storage: KeyValueStorage;
   transport: ApiTransport;
@@ -50,7 +67,7 @@ export function createStore({
     {
       key: 'state',
       version: 1,
-      storage,
+      storage: skipUnchangedWrites(storage),
       whitelist: PERSISTED_SLICES,
       transforms: [serverDataTransform],
       // After a timeout, redux-persist would overwrite the unread state.

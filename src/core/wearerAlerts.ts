@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {COUNTDOWN_MS, type Alert, type AlertState} from '../../domain/alert';
 import {SECOND_MS} from '../../domain/time';
-import type {LocalAlert} from './localAlerts.slice';
+import type {Fall, LocalAlert} from './localAlerts.slice';
 import type {RootState} from './rootReducer';
 
 const CONFIRMATION_TIMEOUT_MS = 5 * SECOND_MS;
@@ -58,6 +58,24 @@ export function isWearerAlertClosed({phase}: WearerAlert): boolean {
   return phase === 'cancelled' || phase === 'resolved';
 }
 
+/**
+ * Returns the merged fall of an alert whose cancellation this phone has no record
+ * of: it came from another phone or an earlier process, and can predate that fall.
+ */
+export function findOrphanedFall({
+  mergedFall,
+  request,
+  serverAlert,
+}: WearerAlert): Fall | undefined {
+  const isCancelledByWearer =
+    serverAlert?.state === 'cancelled' ||
+    (serverAlert?.outcome === 'false_alarm' &&
+      serverAlert.resolvedBy?.id === serverAlert.wearer.id);
+  return isCancelledByWearer && (!request || request.action === 'send')
+    ? mergedFall
+    : undefined;
+}
+
 export function isAlarmSounding({
   phase,
   type,
@@ -88,6 +106,7 @@ export function isConfirmationOverdue(
   return (
     (phase === 'countdown' || phase === 'sending') &&
     unconfirmedSince !== undefined &&
-    nowMs - Date.parse(unconfirmedSince) >= CONFIRMATION_TIMEOUT_MS
+    // Absolute, so that setting the clock back does not withhold the SMS.
+    Math.abs(nowMs - Date.parse(unconfirmedSince)) >= CONFIRMATION_TIMEOUT_MS
   );
 }

@@ -94,3 +94,23 @@ test('an append to a large map rewrites one segment', async () => {
     [51],
   );
 });
+
+test('rewrites the manifest after a write that rejected but took effect', async () => {
+  const storage = createFakeStorage();
+  const {removeItem} = storage;
+  const map = await openMap(storage);
+  map.set('first', 1);
+  await map.syncStorage();
+  storage.removeItem = async key => {
+    await removeItem(key);
+    if (key === 'map') {
+      throw new Error('EIO');
+    }
+  };
+  map.delete('first');
+  await expect(map.syncStorage()).rejects.toThrow('EIO');
+
+  map.set('second', 2);
+  await map.syncStorage();
+  expect(await readEntries(storage)).toEqual([['second', 2]]);
+});

@@ -3,6 +3,7 @@ import type {KeyValueStorage} from '../../platform/storage';
 
 /** Keeps each write small, and far below Android's 2 MB limit on a value. */
 const MAX_SEGMENT_SIZE = 100;
+const UNKNOWN_MANIFEST = '';
 
 /**
  * An insertion-ordered map whose writes can be awaited. It is stored as a list
@@ -26,6 +27,10 @@ export class DurableMap<Value> {
 
   get size(): number {
     return this.segmentIdsByKey.size;
+  }
+
+  get isLoaded(): boolean {
+    return this.storedManifest !== null;
   }
 
   get(key: string): Value | undefined {
@@ -129,6 +134,8 @@ export class DurableMap<Value> {
   private async writeManifest(): Promise<void> {
     const manifest = JSON.stringify([...this.segments.keys()]);
     if (manifest !== this.storedManifest) {
+      // A write that rejects can still have taken effect.
+      this.storedManifest = UNKNOWN_MANIFEST;
       await this.writeList(this.name, manifest);
       this.storedManifest = manifest;
     }

@@ -1,8 +1,12 @@
-import {isAlertActive, type Alert} from '../../../domain/alert';
+import {isAlertActive} from '../../../domain/alert';
 import {toIsoTime} from '../../../domain/time';
 import {storeLocalAlert, type LocalAlert} from '../../core/localAlerts.slice';
 import {selectAlerts} from '../../core/serverData/selectors';
-import {isWearerAlertClosed, selectWearerAlerts} from '../../core/wearerAlerts';
+import {
+  findOrphanedFall,
+  isWearerAlertClosed,
+  selectWearerAlerts,
+} from '../../core/wearerAlerts';
 import type {SessionContext} from '../support/context';
 import {createRetryingTask} from '../support/retryingTask';
 
@@ -25,13 +29,17 @@ export function createLocalAlertStore(
   const getAlert = (alertId: string): LocalAlert | undefined =>
     store.getState().localAlerts[alertId];
 
-  async function persistAlerts(): Promise<void> {
-    await storedAlerts.syncStorage();
+  function restoreAlerts(): void {
     for (const [alertId, alert] of storedAlerts.entries()) {
       if (!getAlert(alertId) && !isClosed()) {
         store.dispatch(storeLocalAlert(alert));
       }
     }
+  }
+
+  /** The stored alerts can be readable although a write fails. */
+  function persistAlerts(): Promise<void> {
+    return storedAlerts.syncStorage().finally(restoreAlerts);
   }
 
   const requestWrite = createRetryingTask(context, {
@@ -56,7 +64,12 @@ export function createLocalAlertStore(
   }
 
   /** Adds the open alerts that another installation of the app raised. */
-  function importServerAlerts(alerts: Alert[]): void {
+  function importServerAlerts(): void {
+    // An imported alert would replace its unread record.
+    if (!storedAlerts.isLoaded || isClosed()) {
+      return;
+    }
+    const alerts = Object.values(selectAlerts(store.getState()));
     for (const {id, type, state, occurredAt} of alerts) {
       if (getAlert(id)) {
         continue;
@@ -74,15 +87,12 @@ export function createLocalAlertStore(
     selectAlerts,
     createRetryingTask(context, {
       name: 'openAlerts import',
-      runAttempt: async () => {
-        await persistAlerts();
-        importServerAlerts(Object.values(selectAlerts(store.getState())));
-      },
+      runAttempt: () => persistAlerts().finally(importServerAlerts),
     }),
   );
   watchState(selectWearerAlerts, alerts => {
     alerts
-      .filter(isWearerAlertClosed)
+      .filter(alert => isWearerAlertClosed(alert) && !findOrphanedFall(alert))
       .forEach(({id}) => storedAlerts.delete(id));
     requestWrite();
   });

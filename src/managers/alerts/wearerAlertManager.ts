@@ -1,10 +1,14 @@
 import {v4 as generateUuid} from 'uuid';
 import type {AlertOutcome, AlertType} from '../../../domain/alert';
-import type {EventInput} from '../../../domain/event';
-import {toIsoTime} from '../../../domain/time';
-import type {LocalAlert} from '../../core/localAlerts.slice';
+import {SECOND_MS, toIsoTime} from '../../../domain/time';
+import type {
+  AlertRequest,
+  Fall,
+  LocalAlert,
+} from '../../core/localAlerts.slice';
 import {setPendingTarget} from '../../core/navigation.slice';
 import {
+  findOrphanedFall,
   getRemainingCountdownMs,
   selectWearerAlert,
   selectWearerAlerts,
@@ -12,13 +16,14 @@ import {
 } from '../../core/wearerAlerts';
 import type {PositionSource} from '../location/positionSource';
 import type {SessionContext} from '../support/context';
+import {enforceTimeout} from '../support/timers';
 import type {EventQueue} from '../uploads/eventQueue';
 import {createLocalAlertStore} from './localAlertStore';
 
 /** Exceeds the number of unacknowledged frames that a vest can hold. */
 const MAX_HANDLED_FALL_IDS = 100;
-
-export type Fall = Pick<EventInput, 'id' | 'occurredAt' | 'dropHeightM'>;
+/** The longest that slow storage can delay a fall. */
+const LOAD_TIMEOUT_MS = 2 * SECOND_MS;
 
 /** Every command takes effect on the phone at once, and is queued for upload. */
 export interface WearerAlertManager {
@@ -41,62 +46,74 @@ export function startWearerAlertManager(
   const persistedFallIds = context.getDurableMap<true>('handledFallIds');
   const receivedFallIds = new Set<string>();
   const startedAlertIds = new Set<string>();
-  const initialLoad = Promise.allSettled([
+  const reopenedAlertIds = new Set<string>();
+  const enqueuedAlertIds = new Set<string>();
+  const storageLoad = Promise.allSettled([
     eventQueue.persistQueue(),
     localAlerts.persistAlerts(),
     persistedFallIds.syncStorage(),
   ]);
+  const initialLoad = enforceTimeout(clock, storageLoad, LOAD_TIMEOUT_MS).catch(
+    (error: unknown) => context.platform.logError('storageLoad failed', error),
+  );
 
   function hasPhase(alertId: string, ...phases: WearerAlertPhase[]): boolean {
     const alert = selectWearerAlert(store.getState(), alertId);
     return alert !== undefined && phases.includes(alert.phase);
   }
 
-  function recordRequest(
-    alertId: string,
-    action: NonNullable<LocalAlert['request']>['action'],
-  ): void {
+  function recordRequest(alertId: string, request: AlertRequest): void {
     localAlerts.updateAlert(alertId, {
-      request: {action, requestedAt: toIsoTime(clock.getTime())},
+      request: {...request, requestedAt: toIsoTime(clock.getTime())},
     });
   }
 
-  function openAlert(type: AlertType, event: Fall): void {
-    const alerts = selectWearerAlerts(store.getState());
-    // A countdown that expired while the app was suspended is no longer running.
-    const existingAlert = alerts.find(
-      alert =>
-        alert.id === event.id ||
-        (alert.phase === 'countdown' &&
-          getRemainingCountdownMs(alert, clock.getTime()) > 0),
-    );
-    if (!existingAlert) {
-      const needsPosition = type !== 'test';
-      const position = needsPosition ? positionSource.getRecentFix() : null;
-      eventQueue.enqueueItem({
-        ...event,
-        type,
-        severity: type === 'test' ? 'info' : 'critical',
-        position: position ?? undefined,
-      });
-      localAlerts.addAlert({
-        id: event.id,
-        type,
-        occurredAt: event.occurredAt,
-        position,
-        isLocating: needsPosition,
-      });
+  /** A process can die between the writes of the record and the queue; the record prevails. */
+  function enqueueAlertOnce(alertId: string): void {
+    const alert = selectWearerAlert(store.getState(), alertId);
+    if (alert && !enqueuedAlertIds.has(alertId)) {
+      enqueuedAlertIds.add(alertId);
+      eventQueue.enqueueAlert(alert);
     }
-    store.dispatch(
-      setPendingTarget({
-        screen: 'WearerAlert',
-        alertId: existingAlert?.id ?? event.id,
-      }),
-    );
+  }
+
+  /** An alert whose record was lost is imported silenced, and can lack its fix. */
+  function adoptAlert(alert: LocalAlert): void {
+    localAlerts.updateAlert(alert.id, {isSilenced: false});
+    if (!alert.position && !alert.isLocating) {
+      logRejection('attachFreshFix', attachFreshFix(alert));
+    }
+  }
+
+  function openAlert(type: AlertType, event: Fall): void {
+    const state = store.getState();
+    // A countdown that expired while the app was suspended is no longer running.
+    const existingAlert =
+      selectWearerAlert(state, event.id) ??
+      selectWearerAlerts(state).find(
+        alert =>
+          alert.phase === 'countdown' &&
+          getRemainingCountdownMs(alert, clock.getTime()) > 0,
+      );
+    const alertId = existingAlert?.id ?? event.id;
+    if (!existingAlert) {
+      const isLocating = type !== 'test';
+      const position = isLocating ? positionSource.getRecentFix() : null;
+      localAlerts.addAlert({...event, type, position, isLocating});
+    } else if (alertId === event.id) {
+      adoptAlert(existingAlert);
+    } else if (type === 'fall') {
+      localAlerts.updateAlert(alertId, {mergedFall: event});
+    }
+    enqueueAlertOnce(alertId);
+    store.dispatch(setPendingTarget({screen: 'WearerAlert', alertId}));
   }
 
   async function reportFall(fall: Fall): Promise<void> {
     await initialLoad;
+    if (context.isClosed()) {
+      throw new Error(`session ended before fall ${fall.id} was stored`);
+    }
     if (!receivedFallIds.has(fall.id) && !persistedFallIds.get(fall.id)) {
       receivedFallIds.add(fall.id);
       openAlert('fall', fall);
@@ -107,6 +124,12 @@ export function startWearerAlertManager(
     persistedFallIds.set(fall.id, true);
     persistedFallIds.limitSize(MAX_HANDLED_FALL_IDS);
     await persistedFallIds.syncStorage();
+  }
+
+  async function reopenFall(alertId: string, fall: Fall): Promise<void> {
+    openAlert('fall', fall);
+    await localAlerts.persistAlerts();
+    localAlerts.updateAlert(alertId, {mergedFall: undefined});
   }
 
   async function attachFreshFix({
@@ -135,19 +158,19 @@ export function startWearerAlertManager(
     cancelAlert: alertId => {
       if (hasPhase(alertId, 'countdown', 'sending', 'sent')) {
         eventQueue.enqueueCancellation(alertId);
-        recordRequest(alertId, 'cancel');
+        recordRequest(alertId, {action: 'cancel'});
       }
     },
     sendAlert: alertId => {
       if (hasPhase(alertId, 'countdown')) {
         eventQueue.enqueueItem({alertId, action: 'send'});
-        recordRequest(alertId, 'send');
+        recordRequest(alertId, {action: 'send'});
       }
     },
     resolveAlert: (alertId, outcome) => {
       if (hasPhase(alertId, 'sent', 'acknowledged')) {
         eventQueue.enqueueItem({alertId, action: 'resolve', outcome});
-        recordRequest(alertId, 'resolve');
+        recordRequest(alertId, {action: 'resolve', outcome});
       }
     },
     silenceAlarm: alertId =>
@@ -158,6 +181,10 @@ export function startWearerAlertManager(
   context.watchState(selectWearerAlerts, alerts => {
     for (const alert of alerts.filter(({id}) => !startedAlertIds.has(id))) {
       startedAlertIds.add(alert.id);
+      logRejection(
+        'enqueueAlert',
+        initialLoad.then(() => enqueueAlertOnce(alert.id)),
+      );
       clock.scheduleTimeout(
         () => manager.sendAlert(alert.id),
         getRemainingCountdownMs(alert, clock.getTime()),
@@ -167,12 +194,25 @@ export function startWearerAlertManager(
       }
     }
   });
+  context.watchState(selectWearerAlerts, alerts => {
+    for (const alert of alerts) {
+      const fall = findOrphanedFall(alert);
+      if (fall && !reopenedAlertIds.has(alert.id)) {
+        reopenedAlertIds.add(alert.id);
+        logRejection('reopenFall', reopenFall(alert.id, fall));
+      }
+    }
+  });
   context.addCleanup(
     context.onNotificationPress(({target, actionId}) => {
       if (actionId && target.screen === 'WearerAlert') {
+        // The press that started the app precedes the restoration of its alert.
+        const load = selectWearerAlert(store.getState(), target.alertId)
+          ? initialLoad
+          : storageLoad;
         logRejection(
           actionId,
-          initialLoad.then(() => manager[actionId](target.alertId)),
+          load.then(() => manager[actionId](target.alertId)),
         );
       }
     }),

@@ -16,6 +16,7 @@ import {startOutageNotice} from '../notices/outageNotice';
 import {startVestReminders} from '../notices/vestNotices';
 import {startWearerStatusNotices} from '../notices/wearerStatusNotices';
 import type {SessionContext} from '../support/context';
+import {startAlertPoller} from '../sync/alertPoller';
 import {fetchServerData} from '../sync/fetchServerData';
 import {startLocaleUploader} from '../sync/localeUploader';
 import {startSyncManager, type SyncManager} from '../sync/syncManager';
@@ -73,6 +74,7 @@ function startGuardianManagers(
 /** Starts everything that runs while an account is signed in. */
 export function startAccountManagers(context: SessionContext): AccountManagers {
   const syncManager = startSyncManager(context);
+  startAlertPoller(context);
   startLocaleUploader(context);
   startLinkNotices(context);
   startTicketNotices(context);

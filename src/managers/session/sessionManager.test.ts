@@ -72,12 +72,10 @@ test('a 401 signs out with a notification, and the queue waits for the same acco
   wearer.network.interceptRequests(() =>
     createErrorResponse('unauthenticated'),
   );
-  wearer
-    .getManagers()
-    .wearer.alertManager.reportFall({
-      id: crypto.randomUUID(),
-      occurredAt: '2027-03-01T10:00:00.000Z',
-    });
+  wearer.getManagers().wearer.alertManager.reportFall({
+    id: crypto.randomUUID(),
+    occurredAt: '2027-03-01T10:00:00.000Z',
+  });
   await clock.advanceTime(1000);
   expect(wearer.getState().session).toEqual({
     status: 'signedOut',

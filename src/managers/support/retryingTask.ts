@@ -13,7 +13,7 @@ interface RetryingTaskOptions {
 /**
  * Returns a function that requests a run. One attempt is in flight at a time,
  * and requests made during it cause one more. A failed attempt is retried with
- * backoff, and at once when the server becomes reachable.
+ * backoff, and early when the server becomes reachable.
  */
 export function createRetryingTask(
   {clock, platform, watchState, isClosed}: RuntimeContext,
@@ -23,6 +23,8 @@ export function createRetryingTask(
   let isRunning = false;
   let isRequested = false;
   let failureCount = 0;
+  /** Once per backoff delay: an attempt's own requests can toggle reachability. */
+  let canRetryEarly = true;
 
   function handleError(error: unknown): false {
     if (!isOutage(error) && !isClosed()) {
@@ -46,6 +48,7 @@ export function createRetryingTask(
   }
 
   function requestRun(): void {
+    canRetryEarly = true;
     isRequested = true;
     if (!isRunning) {
       void runRequestedAttempts();
@@ -53,8 +56,9 @@ export function createRetryingTask(
   }
 
   watchState(selectIsServerReachable, isReachable => {
-    if (isReachable && failureCount > 0 && !isRunning) {
+    if (isReachable && failureCount > 0 && !isRunning && canRetryEarly) {
       requestRun();
+      canRetryEarly = false;
     }
   });
   return requestRun;

@@ -29,7 +29,7 @@ function ignoreNotFound(error: unknown): void {
 }
 
 /** Fetches the open alerts, then the outcome of each one that is no longer open. */
-async function fetchAlerts(store: AppStore): Promise<void> {
+export async function fetchAlerts(store: AppStore): Promise<void> {
   const {getOpenAlerts, getAlert} = alertsApi.endpoints;
   const {items} = await store
     .dispatch(getOpenAlerts.initiate(undefined, FRESH_QUERY))

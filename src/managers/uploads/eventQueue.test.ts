@@ -184,3 +184,26 @@ test('a queue that cannot be read at start-up is not overwritten, and delays no 
     'fall',
   ]);
 });
+
+test('a position that a proxy always refuses blocks neither "Send help now" nor a later fall', async () => {
+  wearer.network.interceptRequests((config, forwardRequest) =>
+    config.method === 'PUT'
+      ? {status: 405, data: '<html>Not allowed</html>'}
+      : forwardRequest(),
+  );
+  wearer.getManagers().wearer.alertManager.sendAlert(await simulateFall());
+  await clock.advanceTime(5000);
+  expect(guardian.countAlarms()).toBe(1);
+  await simulateFall(30_000);
+  expect(guardian.countAlarms()).toBe(2);
+});
+
+test('a cancel is retried without backoff, so it arrives in the last second', async () => {
+  const alertId = await simulateFall();
+  wearer.network.setHttpDown(true);
+  wearer.getManagers().wearer.alertManager.cancelAlert(alertId);
+  await clock.advanceTime(29_000);
+  wearer.network.setHttpDown(false);
+  await clock.advanceTime(10_000);
+  expect(wearer.getWearerAlerts()[0].phase).toBe('cancelled');
+});

@@ -2,6 +2,7 @@ import {isAlertType} from '../../../domain/alert';
 import {MAX_EVENTS_PER_BATCH, type EventInput} from '../../../domain/event';
 import type {Position} from '../../../domain/position';
 import {toIsoTime} from '../../../domain/time';
+import type {WearerAlert} from '../../core/wearerAlerts';
 import {alertsApi, type AlertAction} from '../../services/alerts.api';
 import {UNTRACKED_MUTATION} from '../../services/api';
 import {eventsApi} from '../../services/events.api';
@@ -20,6 +21,8 @@ export interface EventQueue extends Pick<
   UploadQueue<QueueItem>,
   'enqueueItem' | 'getItemCount' | 'persistQueue'
 > {
+  /** Makes the queued items of `alert` match its record. Idempotent. */
+  enqueueAlert: (alert: WearerAlert) => void;
   enqueuePosition: (alertId: string, position: Position) => void;
   enqueueCancellation: (alertId: string) => void;
 }
@@ -41,6 +44,35 @@ function dependsOn(item: QueueItem, earlierItem: QueueItem): boolean {
   );
 }
 
+function buildAlertEvent(alert: WearerAlert): EventInput {
+  const {id, type, occurredAt, dropHeightM, position, request} = alert;
+  return {
+    id,
+    type,
+    occurredAt,
+    dropHeightM,
+    severity: type === 'test' ? 'info' : 'critical',
+    ...(request?.action === 'cancel'
+      ? {cancelledAt: request.requestedAt}
+      : {position: position ?? undefined}),
+  };
+}
+
+/** Lists what the server may still lack of `alert`. */
+function listAlertItems(alert: WearerAlert): QueueItem[] {
+  const {id: alertId, position, isLocating, request, serverAlert} = alert;
+  const items: QueueItem[] = serverAlert ? [] : [buildAlertEvent(alert)];
+  const isPositionFinal = !isLocating && request?.action !== 'cancel';
+  if (isPositionFinal && position && position !== serverAlert?.position) {
+    items.push({alertId, action: 'position', position});
+  }
+  if (request) {
+    const {requestedAt, ...action} = request;
+    items.push({alertId, ...action});
+  }
+  return items;
+}
+
 /** Calls `onAlertUploaded` after the server answers a batch that opens an alert. */
 export function createEventQueue(
   context: SessionContext,
@@ -57,6 +89,8 @@ export function createEventQueue(
     getKey,
     isBatchable: isEvent,
     isEssential: opensAlert,
+    isUrgent: item =>
+      isAction(item) ? item.action !== 'position' : opensAlert(item),
     dependsOn,
     uploadBatch: async items => {
       const action = items.find(isAction);
@@ -96,6 +130,14 @@ export function createEventQueue(
 
   return {
     ...queue,
+    enqueueAlert: alert => {
+      const items = listAlertItems(alert);
+      const keys = items.map(getKey);
+      queue.removeItems(
+        item => getEventId(item) === alert.id && !keys.includes(getKey(item)),
+      );
+      items.forEach(queue.enqueueItem);
+    },
     enqueuePosition: (alertId, position) => {
       amendQueuedEvent(alertId, {position});
       queue.enqueueItem({alertId, action: 'position', position});

@@ -1,4 +1,5 @@
 import type {BatchResult} from '../../../domain/api';
+import {selectIsServerReachable} from '../../core/connection.slice';
 import {getApiErrorCode, isOutage} from '../../services/apiError';
 import type {SessionContext} from '../support/context';
 import {createRetryingTask} from '../support/retryingTask';
@@ -7,7 +8,7 @@ import {selectBatch, type BatchRules, type QueueEntry} from './selectBatch';
 
 /** After this many failures, an item no longer blocks the ones behind it. */
 const MAX_BLOCKING_FAILURES = 2;
-const ESSENTIAL_RETRY_DELAY_MS = 500;
+const URGENT_RETRY_DELAY_MS = 500;
 
 /** `rejected`: the API refused the item. `failed`: the server had an error. */
 type ItemOutcome = 'accepted' | 'rejected' | 'failed';
@@ -18,6 +19,8 @@ interface UploadQueueOptions<Item> extends BatchRules<Item> {
   getKey: (item: Item) => string;
   /** Resolves one outcome per item, or rejects with an ApiError. */
   uploadBatch: (items: Item[]) => Promise<ItemOutcome[]>;
+  /** While the server is unreachable, an urgent item is retried without backoff. */
+  isUrgent?: (item: Item) => boolean;
   isPaused?: () => boolean;
   onDiscard?: (item: Item) => void;
 }
@@ -87,9 +90,14 @@ export function createUploadQueue<Item>(
 
   /** Resolves false when the queue must wait before it continues. */
   async function processBatch(batch: QueueEntry<Item>[]): Promise<boolean> {
+    // A proxy can block one route only; its item must not block a fall.
+    const isRouteSuspect =
+      selectIsServerReachable(context.store.getState()) &&
+      !batch.some(([, item]) => options.isBatchable(item));
     const outcomes = await uploadBatch(batch.map(([, item]) => item)).catch(
       (error: unknown) => {
-        const outcome = classifyError(error);
+        const outcome =
+          classifyError(error) ?? (isRouteSuspect ? 'failed' : null);
         return outcome && batch.map(() => outcome);
       },
     );
@@ -124,10 +132,10 @@ export function createUploadQueue<Item>(
   }
 
   function getRetryDelayMs(failureCount: number): number {
-    const isOffline = !context.store.getState().connection.isServerReachable;
+    const isOffline = !selectIsServerReachable(context.store.getState());
     return isOffline &&
-      [...items.entries()].some(([, item]) => isEssential(item))
-      ? ESSENTIAL_RETRY_DELAY_MS
+      [...items.entries()].some(([, item]) => options.isUrgent?.(item))
+      ? URGENT_RETRY_DELAY_MS
       : getBackoffMs(failureCount);
   }
 

@@ -11,6 +11,7 @@ export function createFaultyNetwork(network) {
   const requests = [];
   let isHttpDown = false;
   let isSocketDown = false;
+  let areEventsDropped = false;
   let interceptor;
 
   function setSocketDown(isDown) {
@@ -32,7 +33,16 @@ export function createFaultyNetwork(network) {
   return {
     /** The axios config of each request that left the phone. */
     requests,
+    isSocketConnected: () =>
+      [...sockets].some(({connection}) => connection?.isConnected()),
+    /** The socket stays connected, as it does when the server fails to emit. */
+    dropSocketEvents: () => {
+      areEventsDropped = true;
+    },
     setSocketDown,
+    setHttpDown: isDown => {
+      isHttpDown = isDown;
+    },
     setOffline: isOffline => {
       isHttpDown = isOffline;
       setSocketDown(isOffline);
@@ -53,7 +63,11 @@ export function createFaultyNetwork(network) {
           : forwardRequest();
       },
     },
-    openSocket: options => {
+    openSocket: ({onEvent, ...otherOptions}) => {
+      const options = {
+        ...otherOptions,
+        onEvent: event => areEventsDropped || onEvent(event),
+      };
       const socket = {
         options,
         connection: isSocketDown ? undefined : network.openSocket(options),
