@@ -132,6 +132,18 @@ test('signing in again resumes protection with the same pairing', async () => {
   expect(guardian.countAlarms()).toBe(1);
 });
 
+test.each([
+  ['a restart', () => wearer.restartProcess()],
+  ['a sign-out', () => wearer.runtime.sessionManager.signOut()],
+  ['deleting the account', () => wearer.runtime.sessionManager.deleteAccount()],
+])('%s deletes a shared export', async (_name, runAction) => {
+  const {sharing, activity} = wearer.phone;
+  await sharing.shareJsonFile('export.json', '{}');
+  expect(activity.getState().systemCalls).toHaveLength(1);
+  await runAction();
+  expect(activity.getState().systemCalls).toEqual([]);
+});
+
 describe('with queued data', () => {
   beforeEach(async () => {
     await wearer.callApi('PATCH /me', {emergencyNote: 'Door code 4471'});

@@ -97,6 +97,11 @@ export function createSessionManager(context: RuntimeContext): SessionManager {
     }
   }
 
+  /** A shared export stays in the cache as plain JSON. */
+  function deleteExports(): void {
+    logRejection('deleteSharedFiles', platform.sharing.deleteSharedFiles());
+  }
+
   function endSession(reason: SignOutReason): void {
     currentSession?.scope.closeScope();
     currentSession = undefined;
@@ -104,6 +109,7 @@ export function createSessionManager(context: RuntimeContext): SessionManager {
     store.dispatch(closeSession(reason));
     store.dispatch(api.util.resetApiState());
     logRejection('stopService', platform.backgroundService.stopService());
+    deleteExports();
     logRejection('resetNotifications', resetNotifications(reason));
   }
 
@@ -154,6 +160,7 @@ export function createSessionManager(context: RuntimeContext): SessionManager {
   return {
     sendRequest: sendSessionRequest,
     restoreSession: async () => {
+      deleteExports();
       const token = await tokenStore.loadToken();
       if (token === null) {
         store.dispatch(closeSession(null));

@@ -32,3 +32,14 @@ test('a refresh backs off when one route fails before the others succeed', async
   await clock.advanceTime(400);
   expect(attemptCount).toBe(2);
 });
+
+test.each(['wearer', 'guardian'])(
+  'a %s refetches on sync:required',
+  async role => {
+    const {clock, [role]: app} = await startScenario();
+    await app.callApi('PATCH /me', {displayName: 'Camille Martin'});
+    app.network.emitSocketEvent({name: 'sync:required', payload: {}});
+    await clock.advanceTime(0);
+    expect(app.getState().serverData.user.displayName).toBe('Camille Martin');
+  },
+);

@@ -17,6 +17,12 @@ import {createTimer} from '../support/timers';
 
 const RECOVERY_DELAY_MS = 2 * SECOND_MS;
 
+/** Each of these reports a change that its payload does not hold. */
+const REFRESH_EVENT_NAMES = {
+  wearer: ['sync:required'],
+  guardian: ['sync:required', 'link:update', 'wearer:update'],
+};
+
 export interface SyncManager {
   pushGateway: PushGateway;
   /** Refetches in the background, with retries. */
@@ -45,11 +51,7 @@ export function startSyncManager(context: SessionContext): SyncManager {
     if (/^(alert|event|link):/.test(event.name)) {
       store.dispatch(api.util.invalidateTags(['History']));
     }
-    // These change what the guardian may read, which the payload does not hold.
-    if (
-      account.role === 'guardian' &&
-      (event.name === 'link:update' || event.name === 'wearer:update')
-    ) {
+    if (REFRESH_EVENT_NAMES[account.role].includes(event.name)) {
       requestRefresh();
     }
   }

@@ -39,6 +39,8 @@ export function createFaultyNetwork(network) {
     dropSocketEvents: () => {
       areEventsDropped = true;
     },
+    emitSocketEvent: event =>
+      sockets.forEach(({options}) => options.onEvent(event)),
     setSocketDown,
     setHttpDown: isDown => {
       isHttpDown = isDown;
