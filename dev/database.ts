@@ -59,7 +59,10 @@ function toSetupError(error: unknown, databaseUrl: string): OperatorError {
   return new OperatorError(lines.join('\n'));
 }
 
-/** Runs a statement about the database of `databaseUrl` from the maintenance database. */
+/**
+ * Runs a statement about the database of `databaseUrl` from the maintenance
+ * database.
+ */
 async function administerDatabase(
   databaseUrl: string,
   buildStatement: (name: SQL) => SQL,
@@ -85,7 +88,10 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
-/** Creates the database if it is missing, and migrates it. An error's message gives the fix. */
+/**
+ * Creates the database if it is missing, and migrates it. An error's message
+ * gives the fix.
+ */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   try {
     await migrateDatabase(databaseUrl, MIGRATIONS_DIRECTORY).catch(

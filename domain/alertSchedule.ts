@@ -41,7 +41,9 @@ export function getCountdownEnd({
   return toIsoTime(Date.parse(occurredAt) + COUNTDOWN_MS[type]);
 }
 
-/** Returns the first repeat after `nowMs`, so missed repeats are not made up. */
+/**
+ * Returns the first repeat after `nowMs`, so missed repeats are not made up.
+ */
 export function getNextRepeatTime(
   sentAt: IsoTime,
   nowMs: number,

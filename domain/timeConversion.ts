@@ -1,7 +1,10 @@
 import type {Position} from './position';
 import {SECOND_MS, toIsoTime, type IsoTime} from './time';
 
-/** The same phone time converts differently on each attempt, by up to the request timeout. */
+/**
+ * The same phone time converts differently on each attempt, by up to the
+ * request timeout.
+ */
 export const MAX_CONVERSION_ERROR_MS = 10 * SECOND_MS;
 
 export interface TimeConverter {
@@ -9,7 +12,10 @@ export interface TimeConverter {
   convertPosition: (position: Position) => Position;
 }
 
-/** Converts phone times to the server's clock, clamped from the epoch to `nowMs`. */
+/**
+ * Converts phone times to the server's clock, clamped from the epoch to
+ * `nowMs`.
+ */
 export function createTimeConverter(
   clientSentAt: IsoTime,
   nowMs: number,

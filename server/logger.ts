@@ -5,7 +5,9 @@ import {
   type Logger,
 } from 'pino';
 
-/** Properties of Node, pg, Drizzle and nodemailer errors that hold no user data. */
+/**
+ * Properties of Node, pg, Drizzle and nodemailer errors that hold no user data.
+ */
 const LOGGED_ERROR_PROPERTIES = [
   'code',
   'syscall',

@@ -11,7 +11,8 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
 
 const logger = createLogger('info');
 
-// Node's own report would print the error's message, which can hold personal data.
+// Node's own report would print the error's message, which can hold personal
+// data.
 process.on('uncaughtException', error => {
   logger.fatal({error}, 'Uncaught exception');
   process.exit(1);

@@ -58,7 +58,10 @@ test('answers 503 while the database is down, then recovers and sends the alert 
   (await reconnectingSocket).socket.close();
 });
 
-/** Starts a cancel that waits for a row lock, runs `interrupt`, and returns the response. */
+/**
+ * Starts a cancel that waits for a row lock, runs `interrupt`, and returns the
+ * response.
+ */
 async function interruptBlockedRequest({server, wearer}, interrupt) {
   const id = await wearer.uploadEvent();
   return server.database.withClient(async client => {
@@ -135,3 +138,19 @@ test.each([
     expect(await listOutages()).toHaveLength(1);
   },
 );
+
+test("sends later alerts when another wearer's row cannot be decrypted", async () => {
+  const {server, wearer, guardianSocket} = await startProxiedServer();
+  const {wearer: corruptWearer} = await createTestNetwork(server);
+  await corruptWearer.uploadEvent({type: 'sos'});
+  await server.database.queryRows(
+    "update users set display_name = 'corrupt' where id = $1",
+    [corruptWearer.id],
+  );
+  const id = await wearer.uploadEvent();
+
+  await server.advanceTime(5 * SECOND_MS);
+  await server.advanceTime(25 * SECOND_MS);
+
+  expect(await guardianSocket.waitForEvent('alert:sent')).toMatchObject({id});
+});

@@ -8,7 +8,9 @@ import {runAsOwner} from '../db/transaction';
 import {publishLinkRemoval} from '../links/messages';
 import {selectOpenLinks} from '../links/queries';
 
-/** The user row goes last, so an interrupted deletion can be requested again. */
+/**
+ * The user row goes last, so an interrupted deletion can be requested again.
+ */
 export async function deleteAccount(
   context: ServerContext,
   userId: string,
@@ -24,7 +26,8 @@ export async function deleteAccount(
     }
   }
   await runAsOwner(context, async tx => {
-    // The lock blocks new links and sessions, whose deletion would not be published.
+    // The lock blocks new links and sessions, whose deletion would not be
+    // published.
     await tx.db
       .select({id: users.id})
       .from(users)

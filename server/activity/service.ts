@@ -50,7 +50,10 @@ function isActive(vest: VestState | undefined): boolean {
   return vest?.connection === 'connected' && vest.armed;
 }
 
-/** Extends the last interval to the heartbeat's `lastSyncAt`, or starts one there. */
+/**
+ * Extends the last interval to the heartbeat's `lastSyncAt`, or starts one
+ * there.
+ */
 export async function recordActivity(
   {db, caller}: UserTransaction,
   previous: VestState | undefined,

@@ -17,7 +17,10 @@ import {loadAlertRecords, type AlertRecord} from './queries';
 const RECOVERY_WINDOW_MS = FAST_REPEAT_INTERVAL_MS;
 
 interface AlertAnnouncer {
-  /** Returns the `alert:sent` messages to emit: once per alert and `repeatCount`. */
+  /**
+   * Returns the `alert:sent` messages to emit: once per alert and
+   * `repeatCount`.
+   */
   takeAnnouncements: (records: AlertRecord[]) => SocketMessage[];
   /** Announces what a crashed process or a lost connection left unannounced. */
   recoveryJob: Job;
@@ -32,7 +35,10 @@ const selectRecentAnnouncements = defineStatement(
       .where(and(gt(alerts.announcedAt, since), IS_ALERT_ACTIVE)),
 );
 
-/** The alert's own row is the socket channel's outbox, so sending writes no other. */
+/**
+ * The alert's own row is the socket channel's outbox, so sending writes no
+ * other.
+ */
 export function createAlertAnnouncer(resources: Resources): AlertAnnouncer {
   const {clock, io, pools} = resources;
   const emissions = new Map<string, {repeatCount: number; timeMs: number}>();

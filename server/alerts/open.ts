@@ -48,7 +48,10 @@ export async function openAlerts(
   );
 }
 
-/** Call after the commit. Handles a deadline that the scheduler would find too late. */
+/**
+ * Call after the commit. Handles a deadline that the scheduler would find too
+ * late.
+ */
 export async function handleEarlyDeadline(
   {context, caller}: UserRequest,
   event: AlertEvent,

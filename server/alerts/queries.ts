@@ -103,7 +103,9 @@ export function attachGuardians(
   }));
 }
 
-/** Loads the records for fan-out, with the owner's rights, in one round trip. */
+/**
+ * Loads the records for fan-out, with the owner's rights, in one round trip.
+ */
 export async function loadAlertRecords(
   db: Connection,
   ids: string[],

@@ -23,8 +23,9 @@ import {
   type NotificationSubject,
 } from '../notifications/outbox';
 import {createJob, type Job} from '../scheduling/job';
+import {loadAlertRecords} from './queries';
 import {markAlertsResolved} from './resolution';
-import {deliverAlerts, sendAlerts} from './send';
+import {deliverAlerts, markAlertsSent} from './send';
 
 export const SCHEDULER_INTERVAL_MS = SECOND_MS;
 const CLAIM_SIZE = 200;
@@ -61,7 +62,9 @@ function toSubject({id, wearerId}: DueAlert): NotificationSubject {
   return {alertId: id, wearerId};
 }
 
-/** True for the first repeat that runs after the delay, however late it runs. */
+/**
+ * True for the first repeat that runs after the delay, however late it runs.
+ */
 function isUnansweredEmailDue(
   {sentAt, dueAt}: DueAlert,
   now: IsoTime,
@@ -74,8 +77,15 @@ function isUnansweredEmailDue(
 
 const STEP_HANDLERS: Record<ScheduledStep, StepHandler> = {
   send: async ({context, db, onCommit}, dueAlerts) => {
-    const records = await sendAlerts(context, db, getIds(dueAlerts));
-    onCommit(() => deliverAlerts(context, records));
+    const ids = getIds(dueAlerts);
+    await markAlertsSent(context, db, ids);
+    // Loading after the commit keeps an unreadable row from blocking later
+    // deadlines.
+    onCommit(() =>
+      withConnection(context.pools.realtime, async connection =>
+        deliverAlerts(context, await loadAlertRecords(connection, ids)),
+      ),
+    );
   },
 
   repeat: async (tx, dueAlerts) => {

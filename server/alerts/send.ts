@@ -28,9 +28,9 @@ import {createBatcher} from '../scheduling/batcher';
 import {loadAlertRecords, type AlertRecord} from './queries';
 import {findAlertView} from './serializer';
 
-/** The one transition to `sent`. The state and the outbox rows change atomically. */
-const markAlertsSent = defineStatement(
-  'mark_alerts_sent',
+/** One statement, so that it is atomic outside a transaction too. */
+const updateStateAndOutbox = defineStatement(
+  'update_state_and_outbox',
   (db, values: Placeholders<OutboxValues & {ids: string[]}>) => {
     const {ids, now} = values;
     const isTest = sql`${alerts.type} = 'test'`;
@@ -61,26 +61,21 @@ const markAlertsSent = defineStatement(
 );
 
 /**
- * Sends those of `ids` that are in countdown, and loads all of them, in one
- * round trip. Pass the result to `deliverAlerts` once it is committed.
+ * The one transition to `sent`, for those of `ids` that are in countdown. Call
+ * `deliverAlerts` once it is committed.
  */
-export async function sendAlerts(
+export async function markAlertsSent(
   {clock, channels}: ServerContext,
   db: Connection,
   ids: string[],
-): Promise<AlertRecord[]> {
+): Promise<void> {
   const kind = 'alert_sent';
-  const now = toIsoTime(clock.getTime());
-  const [, records] = await Promise.all([
-    markAlertsSent(db, {
-      ids,
-      now,
-      kind,
-      channelNames: listOutboxChannels(channels, kind),
-    }),
-    loadAlertRecords(db, ids),
-  ]);
-  return records;
+  await updateStateAndOutbox(db, {
+    ids,
+    kind,
+    now: toIsoTime(clock.getTime()),
+    channelNames: listOutboxChannels(channels, kind),
+  });
 }
 
 export function deliverAlerts(
@@ -96,7 +91,10 @@ interface SendRequest {
   caller: Caller;
 }
 
-/** "Send help now". Throws unless the caller has a valid session and owns the alert. */
+/**
+ * "Send help now". Throws unless the caller has a valid session and owns the
+ * alert.
+ */
 export type AlertSender = (request: SendRequest) => Promise<Alert>;
 
 const selectAuthorizedRequests = defineStatement(
@@ -132,7 +130,12 @@ async function processSendRequests(
     sessionIds: requests.map(({caller}) => caller.sessionId),
     now: toIsoTime(context.clock.getTime()),
   });
-  const records = await sendAlerts(context, db, getIds(authorizedRequests));
+  const ids = getIds(authorizedRequests);
+  // One round trip: the load is pipelined behind the update and its commit.
+  const [, records] = await Promise.all([
+    markAlertsSent(context, db, ids),
+    loadAlertRecords(db, ids),
+  ]);
   const countdownIds = new Set(
     getIds(authorizedRequests.filter(({state}) => state === 'countdown')),
   );
@@ -152,7 +155,10 @@ async function processSendRequests(
   );
 }
 
-/** Concurrent requests are coalesced into one set, which runs with the owner's rights. */
+/**
+ * Concurrent requests are coalesced into one set, which runs with the owner's
+ * rights.
+ */
 export function createAlertSender(context: ServerContext): AlertSender {
   const enqueueRequest = createBatcher((requests: SendRequest[]) =>
     withConnection(context.pools.realtime, db =>

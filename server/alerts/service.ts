@@ -70,7 +70,9 @@ export async function listOpenAlerts(
 
 export type AlertAction = (tx: UserTransaction, alert: Alert) => Promise<void>;
 
-/** Runs `action` on the locked alert, and returns the alert as it is afterwards. */
+/**
+ * Runs `action` on the locked alert, and returns the alert as it is afterwards.
+ */
 export async function applyAlertAction(
   tx: UserTransaction,
   id: string,

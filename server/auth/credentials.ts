@@ -17,7 +17,9 @@ export async function findCredential(
   return credential;
 }
 
-/** Matches no row if the password changed while `credential` was being verified. */
+/**
+ * Matches no row if the password changed while `credential` was being verified.
+ */
 export function matchCredential({
   userId,
   passwordHash,

@@ -23,7 +23,9 @@ import {
 
 const purpose = 'password_reset';
 
-/** No user has this id. It makes an unregistered address cost the same queries. */
+/**
+ * No user has this id. It makes an unregistered address cost the same queries.
+ */
 const NIL_USER_ID = '00000000-0000-0000-0000-000000000000';
 
 async function sendResetCode(

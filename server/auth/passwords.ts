@@ -22,12 +22,16 @@ async function queueHashing<Result>(
   return limitConcurrency(run);
 }
 
-/** Hold no database connection while waiting for this or for `verifyPassword`. */
+/**
+ * Hold no database connection while waiting for this or for `verifyPassword`.
+ */
 export function hashPassword(password: string): Promise<string> {
   return queueHashing(() => hash(password, ARGON2ID_COST));
 }
 
-/** Takes as long without a `passwordHash`, so that timing reveals no account. */
+/**
+ * Takes as long without a `passwordHash`, so that timing reveals no account.
+ */
 export async function verifyPassword(
   passwordHash: string | undefined,
   password: string,

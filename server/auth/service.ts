@@ -82,7 +82,8 @@ export async function signIn(
     throw createCredentialsError();
   }
   return runAsOwner(context, async tx => {
-    // The lock makes a concurrent password change wait, and then revoke this session.
+    // The lock makes a concurrent password change wait, and then revoke this
+    // session.
     const [currentCredential] = await tx.db
       .select()
       .from(credentials)

@@ -27,7 +27,10 @@ export async function openSession(
   };
 }
 
-/** Earlier tokens name the same session, so each stays valid until its own expiry. */
+/**
+ * Earlier tokens name the same session, so each stays valid until its own
+ * expiry.
+ */
 export async function renewSession(
   {db, nowMs, caller}: UserTransaction,
   tokens: TokenCodec,

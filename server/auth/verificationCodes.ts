@@ -56,7 +56,10 @@ export async function deleteCode(
   await db.delete(verificationCodes).where(matchCode(key));
 }
 
-/** Returns whether `code` is correct. `tx` must commit either way, to count the attempt. */
+/**
+ * Returns whether `code` is correct. `tx` must commit either way, to count the
+ * attempt.
+ */
 export async function redeemCode(
   tx: Transaction,
   key: CodeKey,
@@ -92,7 +95,10 @@ export async function consumeEmailQuota(
   await quotas.dailyEmailsPerRecipient.consume(`${purpose} ${email}`);
 }
 
-/** Issues a code and makes one attempt to e-mail it: the user can request another. */
+/**
+ * Issues a code and makes one attempt to e-mail it: the user can request
+ * another.
+ */
 export async function sendCode(
   context: ServerContext,
   key: CodeKey,

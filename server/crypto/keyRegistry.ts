@@ -3,7 +3,10 @@ import {encryptionKeys} from '../db/schema';
 import {OperatorError} from '../operator/operatorError';
 import {getPrimaryKeyId, hasKey} from './keyring';
 
-/** Checks that the keyring can decrypt the database, and records its primary key. */
+/**
+ * Checks that the keyring can decrypt the database, and records its primary
+ * key.
+ */
 export async function registerKeyring(db: Connection): Promise<void> {
   const keysInUse = await db.select().from(encryptionKeys);
   if (!keysInUse.every(({id}) => hasKey(id))) {

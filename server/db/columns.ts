@@ -11,7 +11,10 @@ export const isoTime = customType<{data: IsoTime; driverData: string}>({
   fromDriver: text => toIsoTime(Date.parse(text)),
 });
 
-/** Only `encrypted` uses this SQL type, which is how re-encryption finds its columns. */
+/**
+ * Only `encrypted` uses this SQL type, which is how re-encryption finds its
+ * columns.
+ */
 export const ENCRYPTED_SQL_TYPE = 'bytea';
 
 interface EncryptedColumnTypes<Value> {

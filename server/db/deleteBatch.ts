@@ -5,7 +5,10 @@ import {withConnection} from './pool';
 
 const BATCH_SIZE = 1000;
 
-/** Deletes one batch of the rows that match `condition`; returns whether more can remain. */
+/**
+ * Deletes one batch of the rows that match `condition`; returns whether more
+ * can remain.
+ */
 export async function deleteBatch(
   pool: pg.Pool,
   table: PgTable,

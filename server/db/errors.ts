@@ -23,7 +23,9 @@ export function getSqlState(error: unknown): string | undefined {
   return cause instanceof pg.DatabaseError ? cause.code : undefined;
 }
 
-/** Whether the same operation can have a different result when it is retried. */
+/**
+ * Whether the same operation can have a different result when it is retried.
+ */
 export function isTransientDatabaseError(error: unknown): boolean {
   if (!(error instanceof DrizzleQueryError)) {
     return error instanceof DatabaseUnavailableError;

@@ -44,7 +44,8 @@ beforeAll(async () => {
   await wearer.patch(`/links/${users.removedGuardian.linkId}`, {
     status: 'removed',
   });
-  // The wearer now has an `armed` event, and a resolved, an active, a cancelled and a countdown fall.
+  // The wearer now has an `armed` event, and a resolved, an active, a cancelled
+  // and a countdown fall.
   await wearer.post(`/alerts/${await wearer.uploadEvent()}/cancel`);
   await wearer.uploadEvent({position: network.position});
   tableNames = await listTableNames(server.database);
@@ -63,7 +64,8 @@ function countRowsAs(user, listStatements) {
         await client.query(
           `begin; set local role ${RESTRICTED_ROLE}; set local ${USER_ID_SETTING} = '${user.id}'`,
         );
-        // Any other error, such as a duplicate key, means that the policies let the row through.
+        // Any other error, such as a duplicate key, means that the policies let
+        // the row through.
         const {rowCount} = await client.query(statement).catch(({code}) => ({
           rowCount: code === INSUFFICIENT_PRIVILEGE ? 0 : 1,
         }));

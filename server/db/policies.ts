@@ -49,7 +49,10 @@ export function allowRead(name: string, condition: string): PgPolicy {
   return createPolicy(name, {command: 'select', using: condition});
 }
 
-/** A subquery for the wearers of the caller's active links that have `permission`. */
+/**
+ * A subquery for the wearers of the caller's active links that have
+ * `permission`.
+ */
 export function selectFollowedWearerIds(
   permission?: 'can_see_location' | 'can_see_activity',
 ): string {

@@ -7,7 +7,9 @@ import {throwUnavailable} from './errors';
 /** Drizzle on one connection. Queries started together share a round trip. */
 export type Connection = NodePgDatabase;
 
-/** Separate pools, so that no other work makes an alert wait for a connection. */
+/**
+ * Separate pools, so that no other work makes an alert wait for a connection.
+ */
 export type Pools = Record<'requests' | 'realtime' | 'background', pg.Pool>;
 
 const TIMEOUT_MS = 5 * SECOND_MS;
@@ -18,7 +20,8 @@ const SESSION_SETTINGS = {
   TimeZone: 'UTC',
   // The subqueries of the policies inflate cost estimates past JIT's threshold.
   jit: 'off',
-  // These release the locks of a server process whose host has stopped responding.
+  // These release the locks of a server process whose host has stopped
+  // responding.
   idle_in_transaction_session_timeout: '10s',
   tcp_keepalives_idle: '10',
   tcp_keepalives_interval: '5',
@@ -59,7 +62,8 @@ export function createPools(databaseUrl: string, logger: Logger): Pools {
       min: MIN_POOL_SIZE,
       max,
     })
-      // pg-pool listens to a client only while it is idle, and then repeats its error.
+      // pg-pool listens to a client only while it is idle, and then repeats its
+      // error.
       .on('connect', client =>
         client.on('error', error =>
           logger.warn({error}, 'Database connection lost'),

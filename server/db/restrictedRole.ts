@@ -5,7 +5,8 @@ import type {Connection} from './pool';
 
 const INSUFFICIENT_PRIVILEGE = '42501';
 
-// A role belongs to the cluster, so another database can create it concurrently.
+// A role belongs to the cluster, so another database can create it
+// concurrently.
 const CREATE_ROLE = `do $$ begin
   if to_regrole('${RESTRICTED_ROLE}') is null then
     create role ${RESTRICTED_ROLE} nologin;
@@ -45,7 +46,9 @@ const TABLE_PRIVILEGES = {
   tickets: 'select, insert',
 };
 
-/** Creates the role if it is missing, and lets the current login switch to it. */
+/**
+ * Creates the role if it is missing, and lets the current login switch to it.
+ */
 export async function ensureRestrictedRole(db: Connection): Promise<void> {
   try {
     await db.execute(CREATE_ROLE);
@@ -66,7 +69,10 @@ export async function ensureRestrictedRole(db: Connection): Promise<void> {
   }
 }
 
-/** Runs at each start: drizzle-kit generates no grants, and a restore can omit them. */
+/**
+ * Runs at each start: drizzle-kit generates no grants, and a restore can omit
+ * them.
+ */
 export async function grantTablePrivileges(db: Connection): Promise<void> {
   await db.execute(
     Object.entries(TABLE_PRIVILEGES)

@@ -40,7 +40,10 @@ export function defineStatement<Values extends object, Result>(
   };
 }
 
-/** Unlike `inArray`, binds one array, so the query text is the same for any count. */
+/**
+ * Unlike `inArray`, binds one array, so the query text is the same for any
+ * count.
+ */
 export function isAnyOf(column: SQLWrapper, values: SQL | string[]): SQL {
   return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
 }

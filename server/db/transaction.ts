@@ -9,6 +9,8 @@ import {withTransaction, type Connection, type Pools} from './pool';
 import {sessions} from './schema';
 import {defineStatement, type Placeholders} from './statement';
 
+type CommitCallback = () => Promise<void> | void;
+
 export interface Transaction {
   db: Connection;
   context: ServerContext;
@@ -17,8 +19,11 @@ export interface Transaction {
   nowMs: number;
   /** Announces `change` to the sockets concerned, after the commit. */
   publish: (change: Change) => void;
-  onCommit: (callback: () => void) => void;
-  /** Bypasses row-level security, so the caller's access must already be checked. */
+  onCommit: (callback: CommitCallback) => void;
+  /**
+   * Bypasses row-level security, so the caller's access must already be
+   * checked.
+   */
   withOwnerRights: <Result>(
     run: (tx: Transaction) => Promise<Result>,
   ) => Promise<Result>;
@@ -42,7 +47,7 @@ export async function runAsOwner<Result>(
 ): Promise<Result> {
   const nowMs = context.clock.getTime();
   const changes: Change[] = [];
-  const commitCallbacks: (() => void)[] = [];
+  const commitCallbacks: CommitCallback[] = [];
   const result = await withTransaction(context.pools[poolName], async db => {
     const tx: Transaction = {
       db,
@@ -55,12 +60,17 @@ export async function runAsOwner<Result>(
     };
     return run(tx);
   });
-  commitCallbacks.forEach(callback => callback());
-  await context.broadcaster.publishChanges(changes);
+  await Promise.all([
+    ...commitCallbacks.map(async callback => callback()),
+    context.broadcaster.publishChanges(changes),
+  ]);
   return result;
 }
 
-/** Switches to the restricted role and sets the user id, if the session is valid. */
+/**
+ * Switches to the restricted role and sets the user id, if the session is
+ * valid.
+ */
 const enterSession = defineStatement(
   'enter_session',
   (db, {sessionId, now}: Placeholders<{sessionId: string; now: IsoTime}>) =>
@@ -85,7 +95,9 @@ async function suspendRestrictedRole<Result>(
   return result;
 }
 
-/** Checks the login session of `caller`, then runs a transaction as that user. */
+/**
+ * Checks the login session of `caller`, then runs a transaction as that user.
+ */
 export function runAsUser<Result>(
   {context, caller}: CallerContext,
   run: (tx: UserTransaction) => Promise<Result>,

@@ -1,6 +1,9 @@
 import {alerts, eventPositions, events} from '../db/schema';
 
-/** The selection that gives a `WearerEvent`, with `alerts` and `eventPositions` joined. */
+/**
+ * The selection that gives a `WearerEvent`, with `alerts` and `eventPositions`
+ * joined.
+ */
 export const eventColumns = {
   id: events.id,
   wearerId: events.wearerId,

@@ -62,7 +62,10 @@ async function insertPositions(
   }
 }
 
-/** Stores each event whose id is new, with its position and alert, and returns those. */
+/**
+ * Stores each event whose id is new, with its position and alert, and returns
+ * those.
+ */
 async function insertNewEvents(
   tx: UserTransaction,
   batch: EventInput[],

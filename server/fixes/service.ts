@@ -143,7 +143,9 @@ export function uploadFixes(
   );
 }
 
-/** Returns the caller's latest shared fix within MAX_FALL_FIX_AGE_MS of `time`. */
+/**
+ * Returns the caller's latest shared fix within MAX_FALL_FIX_AGE_MS of `time`.
+ */
 export async function findFixNear(
   {db, caller}: UserTransaction,
   time: IsoTime,

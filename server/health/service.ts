@@ -6,7 +6,9 @@ import {ApiError} from '../http/apiError';
 
 const MAX_DEADLINE_LATENESS_MS = 5 * SECOND_MS;
 
-/** Throws if the database does not answer, or does not let a due alert advance. */
+/**
+ * Throws if the database does not answer, or does not let a due alert advance.
+ */
 export async function checkHealth({pools, clock}: Resources): Promise<void> {
   const dueAt = await withConnection(pools.background, findNextDeadline);
   const latenessMs = dueAt ? clock.getTime() - Date.parse(dueAt) : 0;

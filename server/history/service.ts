@@ -11,7 +11,9 @@ import {eventColumns} from '../events/queries';
 import {createFieldError} from '../http/apiError';
 import {listReadableWearers} from '../links/readableWearers';
 
-/** `<createdAt in ms>_<sequenceNumber>` of the last event of the previous page. */
+/**
+ * `<createdAt in ms>_<sequenceNumber>` of the last event of the previous page.
+ */
 const CURSOR_PATTERN = /^(\d{1,14})_(\d{1,15})$/;
 
 interface SortKey {
@@ -44,7 +46,10 @@ function encodeCursor({createdAt, sequenceNumber}: SortKey): string {
   return `${Date.parse(createdAt)}_${sequenceNumber}`;
 }
 
-/** Reads at most one page from each index range, so the cost does not grow with the history. */
+/**
+ * Reads at most one page from each index range, so the cost does not grow with
+ * the history.
+ */
 function buildPageIdQuery({
   wearerIds,
   types,
@@ -83,7 +88,10 @@ const selectHistoryPage = defineStatement(
       .orderBy(desc(events.createdAt), desc(events.sequenceNumber)),
 );
 
-/** The policies decide what is visible; this only avoids scanning what they hide. */
+/**
+ * The policies decide what is visible; this only avoids scanning what they
+ * hide.
+ */
 function listRangeTypes(
   canSeeActivity: boolean,
   type: EventType | undefined,

@@ -1,8 +1,11 @@
 import ipaddr from 'ipaddr.js';
 
-/** Returns an IPv4 address, or the /64 network that an IPv6 subscriber holds. */
+/**
+ * Returns an IPv4 address, or the /64 network that an IPv6 subscriber holds.
+ */
 export function normalizeAddress(forwardedAddress = ''): string {
-  // Some proxies append the client's port: `192.0.2.1:4711`, `[2001:db8::1]:4711`.
+  // Some proxies append the client's port: `192.0.2.1:4711`,
+  // `[2001:db8::1]:4711`.
   const text = forwardedAddress.replace(/^(?:([\d.]+)|\[(.+)\]):\d+$/, '$1$2');
   if (!ipaddr.isValid(text)) {
     return 'unknown';

@@ -43,7 +43,10 @@ export function parseInput<Schema extends AnySchema>(
   return result.value;
 }
 
-/** Throws the same `not_found` for a missing row and for one that a policy hides. */
+/**
+ * Throws the same `not_found` for a missing row and for one that a policy
+ * hides.
+ */
 export function requireFound<Value>(
   value: Value | undefined,
   resourceName: string,

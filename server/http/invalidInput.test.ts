@@ -36,7 +36,9 @@ const EXTREME_VALUES = [
   '9999-12-31T23:59:59-23:59',
 ];
 
-/** Yields each field's name, and `input` with that field replaced by `value`. */
+/**
+ * Yields each field's name, and `input` with that field replaced by `value`.
+ */
 function* replaceEachField(input, value) {
   for (const [key, child] of Object.entries(input)) {
     const replaceChild = newChild =>

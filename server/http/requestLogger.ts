@@ -7,7 +7,10 @@ interface Timing {
   responseTime: number;
 }
 
-/** Holds the route's pattern only: the URL, headers and address are personal data. */
+/**
+ * Holds the route's pattern only: the URL, headers and address are personal
+ * data.
+ */
 function describeRequest(
   request: Request,
   response: Response,

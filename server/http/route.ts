@@ -27,7 +27,10 @@ export interface PublicRequest extends RequestInput {
   address: string;
 }
 
-/** The token is verified; `runAsUser` checks that its login session still exists. */
+/**
+ * The token is verified; `runAsUser` checks that its login session still
+ * exists.
+ */
 export interface UserRequest extends RequestInput {
   caller: Caller;
 }
@@ -43,7 +46,10 @@ interface RouteDefinition<Access, Request> {
 export type PublicRoute = RouteDefinition<'public', PublicRequest>;
 
 export interface UserRoute extends RouteDefinition<Role | 'user', UserRequest> {
-  /** Urgent requests have a rate limit that the route's other requests cannot exhaust. */
+  /**
+   * Urgent requests have a rate limit that the route's other requests cannot
+   * exhaust.
+   */
   isUrgent?: (body: unknown) => boolean;
 }
 

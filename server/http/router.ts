@@ -53,7 +53,8 @@ async function handleUserRoute(
   const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
   const caller = await context.tokens.verifyToken(token);
   const input = await readInput(exchange);
-  // Keyed by session, so that a revoked token cannot use up a valid one's limit.
+  // Keyed by session, so that a revoked token cannot use up a valid one's
+  // limit.
   await limitRequest(
     route.isUrgent?.(input.body)
       ? `${caller.sessionId}:urgent`
@@ -68,7 +69,8 @@ async function handleUserRoute(
     }
     return await route.handle({context, caller, ...input});
   } catch (error) {
-    // These can precede the session check, and a 401 takes precedence over them.
+    // These can precede the session check, and a 401 takes precedence over
+    // them.
     if (
       error instanceof ApiError &&
       (error.code === 'forbidden' || error.code === 'invalid_input')

@@ -4,15 +4,22 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {SECOND_MS} from '../../domain/time';
 
 export interface Transport {
-  /** PEM certificate chain and private key, when this process terminates TLS. */
+  /**
+   * PEM certificate chain and private key, when this process terminates TLS.
+   */
   tls?: {cert: Buffer; key: Buffer};
-  /** The number of proxies that set `X-Forwarded-For` and `X-Forwarded-Proto`. */
+  /**
+   * The number of proxies that set `X-Forwarded-For` and `X-Forwarded-Proto`.
+   */
   trustedProxyCount?: number;
   /** No production setting enables this. */
   allowsPlainHttp?: boolean;
 }
 
-/** Longer than the heartbeat interval, and than the usual idle timeout of a proxy. */
+/**
+ * Longer than the heartbeat interval, and than the usual idle timeout of a
+ * proxy.
+ */
 const KEEP_ALIVE_TIMEOUT_MS = 75 * SECOND_MS;
 const DRAIN_TIMEOUT_MS = 5 * SECOND_MS;
 const DRAIN_POLL_INTERVAL_MS = 20;
@@ -40,7 +47,10 @@ export function isTransportAllowed(
   return isSecure || allowsPlainHttp;
 }
 
-/** Waits for `closing`. `server.close` alone keeps a connection that becomes idle later. */
+/**
+ * Waits for `closing`. `server.close` alone keeps a connection that becomes
+ * idle later.
+ */
 export async function drainConnections(
   server: http.Server,
   closing: Promise<void>,

@@ -65,7 +65,10 @@ export const selectLinkRecords = defineStatement(
 );
 export type LinkRecord = Awaited<ReturnType<typeof selectLinkRecords>>[number];
 
-/** A subquery for the ids of a wearer's active guardians whose link satisfies `condition`. */
+/**
+ * A subquery for the ids of a wearer's active guardians whose link satisfies
+ * `condition`.
+ */
 export function aggregateGuardianIds(
   wearerId: SQLWrapper,
   condition?: SQLWrapper,

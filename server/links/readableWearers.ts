@@ -1,7 +1,10 @@
 import type {UserTransaction} from '../db/transaction';
 import {selectOpenLinks, type LinkRow} from './queries';
 
-/** Returns the wearer who calls, or those that the caller follows; `wearerId` narrows it. */
+/**
+ * Returns the wearer who calls, or those that the caller follows; `wearerId`
+ * narrows it.
+ */
 export async function listReadableWearers(
   {db, caller}: UserTransaction,
   wearerId?: string,

@@ -84,7 +84,10 @@ export async function requestLink(
   });
 }
 
-/** Locks both users, in id order, so that concurrent approvals count one at a time. */
+/**
+ * Locks both users, in id order, so that concurrent approvals count one at a
+ * time.
+ */
 async function assertLinkLimits(
   {db}: Transaction,
   {wearerId, guardianId}: LinkRow,

@@ -38,7 +38,9 @@ export type Notification = NotificationContent & {
 };
 
 export interface Channel {
-  /** Rejects unless the remote server accepted the notification. Always settles. */
+  /**
+   * Rejects unless the remote server accepted the notification. Always settles.
+   */
   sendNotification: (notification: Notification) => Promise<void>;
 }
 

@@ -10,7 +10,9 @@ import {fr} from './locales/fr';
 
 const STRINGS: Record<Language, EmailStrings> = {en, fr, de};
 
-/** The subject, which is also the first paragraph, then the other paragraphs. */
+/**
+ * The subject, which is also the first paragraph, then the other paragraphs.
+ */
 type Paragraphs = [string, ...(string | false | null)[]];
 
 function formatTime(time: IsoTime, {language, timeZone}: Recipient): string {

@@ -32,7 +32,10 @@ function waitForEmptyOutbox(guardian) {
   );
 }
 
-/** Waits until the guardian's one failed notification is scheduled `delayMs` ahead. */
+/**
+ * Waits until the guardian's one failed notification is scheduled `delayMs`
+ * ahead.
+ */
 function waitForRetryDelay(guardian, delayMs) {
   return waitUntil(async () =>
     expect(await listOutboxRows(guardian)).toEqual([

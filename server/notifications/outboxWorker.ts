@@ -27,7 +27,9 @@ import {
 import {loadNotifications} from './outboxContent';
 
 const MAX_CONCURRENT_ATTEMPTS = 50;
-/** Renewed during an attempt, so it is how long a crash delays a notification. */
+/**
+ * Renewed during an attempt, so it is how long a crash delays a notification.
+ */
 const LEASE_MS = 5 * SECOND_MS;
 const FIRST_RETRY_DELAY_MS = 4 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;

@@ -37,7 +37,9 @@ export async function printResetCode(
   console.log(`Reset code: ${code} (valid for ${CODE_LIFETIME_MINUTES} min)`);
 }
 
-/** Returns the empty string at the end of input, where `question` never settles. */
+/**
+ * Returns the empty string at the end of input, where `question` never settles.
+ */
 async function readLine(): Promise<string> {
   const lines = createInterface({input: process.stdin});
   for await (const line of lines) {

@@ -10,7 +10,10 @@ import {toSingleLine} from '../text';
 import {getAccountByEmail} from './accountCommands';
 import {OperatorError} from './operatorError';
 
-/** Makes one attempt on each channel and prints its result. Returns false if one failed. */
+/**
+ * Makes one attempt on each channel and prints its result. Returns false if one
+ * failed.
+ */
 export async function sendAndReport(
   channels: Channels,
   channelNames: readonly ChannelName[],

@@ -12,7 +12,8 @@ export function describeFailure(error: unknown): string {
     error instanceof DatabaseUnavailableError ||
     error instanceof DrizzleQueryError
   ) {
-    // A host with several addresses fails with an AggregateError, whose message is empty.
+    // A host with several addresses fails with an AggregateError, whose message
+    // is empty.
     const {message, code} = error.cause as NodeJS.ErrnoException;
     return `DATABASE_URL cannot be used: ${message || code}`;
   }

@@ -1,2 +1,4 @@
-/** A failure that the operator can fix. Its message is printed without a stack. */
+/**
+ * A failure that the operator can fix. Its message is printed without a stack.
+ */
 export class OperatorError extends Error {}

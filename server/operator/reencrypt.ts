@@ -40,7 +40,9 @@ function listEncryptedColumns(): EncryptedColumn[] {
     .map(([propertyName, column]) => ({propertyName, column}));
 }
 
-/** Pages by primary key, which misses no row that a server updates meanwhile. */
+/**
+ * Pages by primary key, which misses no row that a server updates meanwhile.
+ */
 function lockNextBatch(
   db: Connection,
   column: PgColumn,

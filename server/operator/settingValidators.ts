@@ -4,7 +4,8 @@ import pg from 'pg';
 import {KEY_LENGTH} from '../crypto/keyring';
 import {isLoopbackHost} from '../http/address';
 
-// Each message follows the setting's name, and never quotes a value that can hold a secret.
+// Each message follows the setting's name, and never quotes a value that can
+// hold a secret.
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -82,7 +83,8 @@ export const validateDatabaseUrl = makeExactValidator(connectionString => {
 
 export const validateSmtpUrl = makeExactValidator(text => {
   const url = parseUrl(text, ['smtp://', 'smtps://']);
-  // nodemailer reads any transport option from the query, such as one that disables TLS.
+  // nodemailer reads any transport option from the query, such as one that
+  // disables TLS.
   const hasOnlySafeOptions = [...url.searchParams].every(
     ([name, value]) =>
       name === 'name' || (name === 'requireTLS' && value === 'true'),

@@ -21,7 +21,10 @@ const answerSchema = createObjectSchema({
   answer: createTextSchema(MAX_TICKET_MESSAGE_LENGTH).required('required'),
 });
 
-/** Indents continuation lines, so that a user's text cannot imitate another field. */
+/**
+ * Indents continuation lines, so that a user's text cannot imitate another
+ * field.
+ */
 function formatField(name: string, value: string): string {
   return `${name}: ${value.split(/\r?\n/).map(toSingleLine).join('\n  | ')}`;
 }

@@ -29,7 +29,10 @@ interface Quota {
   ) => Promise<Result>;
 }
 
-/** Counted in PostgreSQL, so that they hold across server processes and restarts. */
+/**
+ * Counted in PostgreSQL, so that they hold across server processes and
+ * restarts.
+ */
 export type Quotas = Record<QuotaName, Quota>;
 
 function createQuota(pool: pg.Pool, name: QuotaName): Quota {
@@ -70,7 +73,8 @@ function createQuota(pool: pg.Pool, name: QuotaName): Quota {
     limitFailures: async (key, attempt) => {
       await assertRemaining(key);
       const result = await attempt();
-      // Concurrent guesses all pass the first check, so a correct one is checked again.
+      // Concurrent guesses all pass the first check, so a correct one is
+      // checked again.
       await (result ? assertRemaining(key) : consume(key));
       return result;
     },

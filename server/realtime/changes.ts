@@ -2,12 +2,17 @@ import type {SocketEventName, SocketPayloads} from '../../domain/socketEvents';
 import type {Resources} from '../context';
 import type {Connection} from '../db/pool';
 
-/** A topic whose messages are built from the rows as they are after the commit. */
+/**
+ * A topic whose messages are built from the rows as they are after the commit.
+ */
 export type LoadedTopic =
   | Exclude<SocketEventName, 'link:removed' | 'sync:required'>
   | 'guardian:reachability';
 
-/** What a transaction publishes and server processes exchange. It holds ids only. */
+/**
+ * What a transaction publishes and server processes exchange. It holds ids
+ * only.
+ */
 export type Change =
   | {topic: LoadedTopic; id: string}
   | {topic: 'session:revoked'; id: string}
@@ -22,7 +27,10 @@ export type SocketMessage = {
   };
 }[SocketEventName];
 
-/** Runs with the owner's rights, and addresses each message to the users who may read it. */
+/**
+ * Runs with the owner's rights, and addresses each message to the users who may
+ * read it.
+ */
 export type MessageLoader = (
   db: Connection,
   ids: string[],

@@ -96,7 +96,8 @@ test('restores presence rows that a peer deleted', async () => {
 test('keeps a change whose broadcast failed, and asks the phones to refetch', async () => {
   const {wearer, guardianSocket} = await createTestNetwork(server);
   const {queryRows} = server.database;
-  // The broadcast of a heartbeat reads this column; the heartbeat itself does not.
+  // The broadcast of a heartbeat reads this column; the heartbeat itself does
+  // not.
   await queryRows('alter table users rename phone to renamed_phone');
   const vest = await wearer.uploadVest();
   await queryRows('alter table users rename renamed_phone to phone');

@@ -26,7 +26,10 @@ const notifyPayloads = defineStatement(
       .from(sql`unnest(${payloads}::text[]) as payload`),
 );
 
-/** Sends `changes` to the other server processes, which emit to their own sockets. */
+/**
+ * Sends `changes` to the other server processes, which emit to their own
+ * sockets.
+ */
 export async function notifyPeers(
   {pools, processId}: Resources,
   changes: Change[],
@@ -61,7 +64,10 @@ function receivePayload(
   }
 }
 
-/** PostgreSQL releases the locks when the connection ends, which is how peers detect a crash. */
+/**
+ * PostgreSQL releases the locks when the connection ends, which is how peers
+ * detect a crash.
+ */
 async function startListening(
   client: pg.Client,
   processId: number,

@@ -15,7 +15,10 @@ type GuardianRows = {id: string}[];
 
 const guardianIdColumn = {id: presences.guardianId};
 
-/** Makes this process's rows for `guardianIds` match its sockets; returns those that changed. */
+/**
+ * Makes this process's rows for `guardianIds` match its sockets; returns those
+ * that changed.
+ */
 async function writePresences(
   {io, processId}: ServerContext,
   db: Connection,
@@ -59,7 +62,10 @@ function selectProcesses(
     .groupBy(presences.processId);
 }
 
-/** Records which guardians have a socket. The job repairs the effects of failures. */
+/**
+ * Records which guardians have a socket. The job repairs the effects of
+ * failures.
+ */
 export function trackPresence(context: ServerContext): Job {
   const {io, pools, processId, broadcaster, logger} = context;
   let hasFailedWrite = false;
@@ -95,7 +101,10 @@ export function trackPresence(context: ServerContext): Job {
     }
   });
 
-  /** A peer deletes this process's rows if its listener connection is down for a moment. */
+  /**
+   * A peer deletes this process's rows if its listener connection is down for a
+   * moment.
+   */
   async function repairOwnRows(rowCount: number): Promise<void> {
     const callers = Array.from(io.sockets.sockets.values(), ({data}) => data);
     const connectedIds = new Set(

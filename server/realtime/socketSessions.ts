@@ -25,7 +25,8 @@ export function authenticateSockets(context: ApiContext): void {
           next(new Error(error.code));
         } else {
           context.logger.error({error}, 'Socket authentication failed');
-          // A client reconnects after a closed transport, but not after a refusal.
+          // A client reconnects after a closed transport, but not after a
+          // refusal.
           socket.conn.close();
         }
       },
@@ -33,7 +34,10 @@ export function authenticateSockets(context: ApiContext): void {
   });
 }
 
-/** Disconnects the sockets of sessions that expired, or whose revocation this process missed. */
+/**
+ * Disconnects the sockets of sessions that expired, or whose revocation this
+ * process missed.
+ */
 export function createSessionCheck(resources: Resources): Job {
   const {io, pools, clock} = resources;
   return createJob(resources, {

@@ -11,7 +11,9 @@ export interface SyncRequester extends Job {
   reportLoss: () => void;
 }
 
-/** Calls `requestSync` after a loss, once the database can answer the refetches. */
+/**
+ * Calls `requestSync` after a loss, once the database can answer the refetches.
+ */
 export function createSyncRequester(
   resources: Resources,
   requestSync: () => Promise<void>,

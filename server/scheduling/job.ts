@@ -4,7 +4,10 @@ import type {IsoTime} from '../../domain/time';
 import {createBatcher} from './batcher';
 
 export interface Job {
-  /** Starts a run after the one in progress, and schedules the next. Never rejects. */
+  /**
+   * Starts a run after the one in progress, and schedules the next. Never
+   * rejects.
+   */
   runNow: () => Promise<void>;
   stop: () => Promise<void>;
 }
@@ -26,7 +29,10 @@ export function createJob(
   let isStopped = false;
   let isFailing = false;
 
-  /** Returns the requested time of the next run. Consecutive failures are logged once. */
+  /**
+   * Returns the requested time of the next run. Consecutive failures are logged
+   * once.
+   */
   async function runAndLog(): Promise<number> {
     try {
       const dueAt = await run();
@@ -53,7 +59,8 @@ export function createJob(
     const delayMs =
       Math.min(intervalEndMs, await runAndLog()) - clock.getTime();
     if (delayMs > 0) {
-      // `intervalMs` bounds the delay if the system clock stepped back during the run.
+      // `intervalMs` bounds the delay if the system clock stepped back during
+      // the run.
       cancelTimeout = clock.scheduleTimeout(
         () => void runNow(),
         Math.min(delayMs, intervalMs),

@@ -93,7 +93,10 @@ async function advanceDueVests(
   return next?.dueAt ?? null;
 }
 
-/** Reports armed vests that have not been seen, whether the vest or the phone failed. */
+/**
+ * Reports armed vests that have not been seen, whether the vest or the phone
+ * failed.
+ */
 export function createOutageMonitor(context: ServerContext): Job {
   let availableSinceMs: number | undefined;
   let lastSuccessMs = 0;
@@ -113,7 +116,8 @@ export function createOutageMonitor(context: ServerContext): Job {
         lastSuccessMs = nowMs;
         return dueAt;
       } catch (error) {
-        // Brief failures cause no false outage, and must not postpone real ones.
+        // Brief failures cause no false outage, and must not postpone real
+        // ones.
         if (nowMs - lastSuccessMs > HEARTBEAT_INTERVAL_MS) {
           availableSinceMs = undefined;
         }

@@ -7,7 +7,10 @@ import {
   vestColumns,
 } from '../db/schema';
 
-/** The wearer and the inputs of `deriveWearerStatus`, from `users` joined to `vests`. */
+/**
+ * The wearer and the inputs of `deriveWearerStatus`, from `users` joined to
+ * `vests`.
+ */
 export const wearerStatusColumns = {
   contact: contactColumns,
   vest: vestColumns,

@@ -137,7 +137,10 @@ test('exits with the name of the setting that prevents a start', async () => {
   }
 });
 
-/** Returns the settings for a new login that owns a new database. Needs a superuser. */
+/**
+ * Returns the settings for a new login that owns a new database. Needs a
+ * superuser.
+ */
 async function createDatabaseOwner(attributes) {
   const {queryRows} = deployment.database;
   const {name, url, drop} = await createTestDatabase({isMigrated: false});

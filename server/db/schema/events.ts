@@ -85,9 +85,15 @@ export const alerts = pgTable(
     resolvedAt: isoTime(),
     resolvedById: uuid().references(() => users.id, {onDelete: 'set null'}),
     outcome: text({enum: ALERT_OUTCOMES}),
-    /** The links that were active at the resolution; later links do not see the alert. */
+    /**
+     * The links that were active at the resolution; later links do not see the
+     * alert.
+     */
     alertedLinkIds: uuid().array(),
-    /** While true, every active guardian reads the position and the emergency note. */
+    /**
+     * While true, every active guardian reads the position and the emergency
+     * note.
+     */
     overridesLocation: boolean().notNull().default(false),
     /** When the scheduler next acts on this alert. */
     dueAt: isoTime(),
@@ -150,7 +156,10 @@ export const eventPositions = pgTable(
   ],
 );
 
-/** A guardian's receipt and acknowledgement. No row exists before the first of them. */
+/**
+ * A guardian's receipt and acknowledgement. No row exists before the first of
+ * them.
+ */
 export const alertReceipts = pgTable(
   'alert_receipts',
   {

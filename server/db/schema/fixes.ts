@@ -20,7 +20,9 @@ export const fixes = pgTable(
   ],
 );
 
-/** A copy of each wearer's newest fix: the only one that a guardian can read. */
+/**
+ * A copy of each wearer's newest fix: the only one that a guardian can read.
+ */
 export const latestFixes = pgTable(
   'latest_fixes',
   {

@@ -42,7 +42,9 @@ export const outbox = pgTable(
   ],
 ).enableRLS();
 
-/** The columns, in order, that rate-limiter-flexible's PostgreSQL store expects. */
+/**
+ * The columns, in order, that rate-limiter-flexible's PostgreSQL store expects.
+ */
 export const rateLimits = pgTable('rate_limits', {
   key: text().primaryKey(),
   points: integer().notNull().default(0),

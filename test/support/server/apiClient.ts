@@ -12,7 +12,10 @@ function generateAddress() {
   return `2001:db8:${generateGroup()}:${generateGroup()}::1`;
 }
 
-/** Connects a socket that records every event. Rejects if the handshake is refused. */
+/**
+ * Connects a socket that records every event. Rejects if the handshake is
+ * refused.
+ */
 async function connectTestSocket(server, options) {
   const socket = io(server.url, {
     transports: ['websocket'],
@@ -33,7 +36,10 @@ async function connectTestSocket(server, options) {
     socket,
     events,
     listPayloads,
-    /** Returns the first payload of `eventName`, past or future, that `matches` accepts. */
+    /**
+     * Returns the first payload of `eventName`, past or future, that `matches`
+     * accepts.
+     */
     waitForEvent: (eventName, matches = _payload => true) =>
       waitUntil(() => {
         const payload = listPayloads(eventName).find(matches);
@@ -47,7 +53,10 @@ async function connectTestSocket(server, options) {
   };
 }
 
-/** A client of `server.url`. It sends a proxy's headers, with an address of its own. */
+/**
+ * A client of `server.url`. It sends a proxy's headers, with an address of its
+ * own.
+ */
 export function createApiClient(
   server,
   {token = undefined, address = generateAddress()} = {},
@@ -57,7 +66,10 @@ export function createApiClient(
     'X-Forwarded-Proto': 'https',
   };
 
-  /** Returns `{status, headers, body}` for any status. A Buffer `body` is sent as it is. */
+  /**
+   * Returns `{status, headers, body}` for any status. A Buffer `body` is sent
+   * as it is.
+   */
   async function sendRequest(method, path, body = undefined, headers = {}) {
     const payload = Buffer.isBuffer(body) ? body : (JSON.stringify(body) ?? '');
     const request = (server.certificate ? https : http).request(
@@ -87,7 +99,10 @@ export function createApiClient(
     };
   }
 
-  /** The method returns the response's body, and throws unless the status is 2xx. */
+  /**
+   * The method returns the response's body, and throws unless the status is
+   * 2xx.
+   */
   const createMethod =
     method =>
     async (path, body = undefined) => {

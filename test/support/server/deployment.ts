@@ -3,7 +3,10 @@ import {startRelayServer, startSmtpServer} from './loopbackServers';
 import {runAdminCommand, startServerProcess} from './serverProcess';
 import {createTestDatabase} from './testDatabase';
 
-/** Gives each test an empty database, a mail server and a relay for production processes. */
+/**
+ * Gives each test an empty database, a mail server and a relay for production
+ * processes.
+ */
 export function useDeployment() {
   const addCleanup = useCleanup();
   const deployment = {

@@ -19,7 +19,9 @@ export function useTestServer(getOptions = () => ({})) {
   return server;
 }
 
-/** Returns a wearer, an active guardian, and that guardian's connected socket. */
+/**
+ * Returns a wearer, an active guardian, and that guardian's connected socket.
+ */
 export async function createTestNetwork(server, guardianFields = {}) {
   const wearer = await createTestWearer(server);
   const guardian = await addTestGuardian(server, wearer, guardianFields);
@@ -82,7 +84,10 @@ export function useTestServerWithChannels() {
   return server;
 }
 
-/** Returns a function that registers a cleanup; they run after each test, last first. */
+/**
+ * Returns a function that registers a cleanup; they run after each test, last
+ * first.
+ */
 export function useCleanup() {
   const cleanups = [];
   afterEach(async () => {

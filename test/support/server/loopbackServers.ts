@@ -78,7 +78,9 @@ export async function startSmtpServer() {
   };
 }
 
-/** A real HTTP server. `statuses` maps a recipient's id to the response status. */
+/**
+ * A real HTTP server. `statuses` maps a recipient's id to the response status.
+ */
 export async function startRelayServer() {
   const requests = [];
   const statuses = new Map();
@@ -105,7 +107,10 @@ export async function startRelayServer() {
     url: `http://127.0.0.1:${port}/relay`,
     statuses,
     listRequests,
-    /** Waits until the requests for `user` have exactly `expectedKinds`, and returns them. */
+    /**
+     * Waits until the requests for `user` have exactly `expectedKinds`, and
+     * returns them.
+     */
     waitForKinds: (user, expectedKinds) =>
       waitUntil(() => {
         expect(listRequests(user).map(({body}) => body.kind)).toEqual(

@@ -40,7 +40,9 @@ async function listEmptyTables(database) {
   );
 }
 
-/** Fills every table through the API. `server` needs its `smtp` and `database`. */
+/**
+ * Fills every table through the API. `server` needs its `smtp` and `database`.
+ */
 export async function createPopulatedNetwork(server) {
   const {
     wearerEmail,

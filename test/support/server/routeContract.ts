@@ -140,7 +140,10 @@ export const ROUTE_CONTRACT = [
   return {name, method, path, access, input};
 });
 
-/** Returns a client for each kind of access, and a function that calls a route of the contract. */
+/**
+ * Returns a client for each kind of access, and a function that calls a route
+ * of the contract.
+ */
 export function useRouteClients() {
   const server = useTestServer();
   const clients = {};
@@ -177,7 +180,8 @@ export function useRouteClients() {
   ) {
     const url = path.replace(':id', id);
     if (method !== 'GET') {
-      // A new id each time, so that an item is stored and not skipped as a duplicate.
+      // A new id each time, so that an item is stored and not skipped as a
+      // duplicate.
       const body =
         input &&
         Buffer.from(JSON.stringify(input).replace(UNKNOWN_ID, randomUUID()));

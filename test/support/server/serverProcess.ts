@@ -5,7 +5,10 @@ import {promisify} from 'node:util';
 import {systemClock} from '../../../domain/clock';
 import {TEST_ENCRYPTION_KEY, TEST_JWT_SECRET} from './testServer';
 
-/** Apart from dist/server, so that a test never replaces a running server's files. */
+/**
+ * Apart from dist/server, so that a test never replaces a running server's
+ * files.
+ */
 const BUILD_DIRECTORY = 'dist/test-server';
 
 let buildResult;

@@ -7,8 +7,8 @@ export const TEST_JWT_SECRET = 'test-secret-of-at-least-32-characters';
 export const TEST_ENCRYPTION_KEY = Buffer.alloc(32, 1);
 
 /**
- * Starts the real server in this process, on plain HTTP and a free port. Without
- * `database` it creates one, which `close` drops.
+ * Starts the real server in this process, on plain HTTP and a free port.
+ * Without `database` it creates one, which `close` drops.
  */
 export async function startTestServer({
   database = undefined,
@@ -24,7 +24,8 @@ export async function startTestServer({
     jwtSecret: TEST_JWT_SECRET,
     clock: {
       getTime: clock.getTime,
-      // Jobs wait for the end of `advanceTime`, so that none runs at an arbitrary time within it.
+      // Jobs wait for the end of `advanceTime`, so that none runs at an
+      // arbitrary time within it.
       scheduleTimeout: (callback, delayMs) =>
         clock.scheduleTimeout(() => pendingAdvance.then(callback), delayMs),
     },
@@ -58,7 +59,9 @@ export async function startTestServer({
     stop,
     start,
     restart: () => stop().then(start),
-    /** Resolves once every deadline up to the clock's time has been processed. */
+    /**
+     * Resolves once every deadline up to the clock's time has been processed.
+     */
     runDueJobs: async () => runningServer?.runDueJobs(),
     /** Advances the fake clock, then waits like `runDueJobs`. */
     advanceTime: async durationMs => {

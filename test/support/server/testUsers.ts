@@ -39,7 +39,10 @@ export function createTestPosition(server, {ageMs = 0, ...fields} = {}) {
   };
 }
 
-/** Returns a fall, unless `fields` has another `type`, that occurred `ageMs` ago. */
+/**
+ * Returns a fall, unless `fields` has another `type`, that occurred `ageMs`
+ * ago.
+ */
 export function createTestEvent(server, {ageMs = 0, ...fields} = {}) {
   return {
     id: randomUUID(),
