@@ -23,6 +23,8 @@ export interface SocketPayloads {
   /** An armed wearer has been offline for 15 min. */
   'wearer:offline': {wearer: Contact; lastSeenAt: IsoTime};
   'ticket:update': Ticket;
+  /** Events may have been lost: refetch over HTTP. */
+  'sync:required': Record<string, never>;
 }
 
 export type SocketEventName = keyof SocketPayloads;
