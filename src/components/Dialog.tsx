@@ -1,14 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext, useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Keyboard,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Keyboard, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLORS, RADII, SPACING} from '../theme';
 import {AppText} from './AppText';
@@ -60,15 +53,14 @@ export function Dialog({
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onDismiss}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
+      <View
         style={{height: topInset}}
-        onPress={onDismiss}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onDismiss}
       />
       <View style={[styles.scrim, {paddingBottom: bottom}]}>
         <View style={styles.dialog} onAccessibilityEscape={onDismiss}>
-          <ScrollView tabIndex={0}>
+          <ScrollView tabIndex={0} style={styles.scrollView}>
             <View style={styles.content}>
               <AppText role="heading" variant="title">
                 {title}
@@ -95,6 +87,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.white,
     overflow: 'hidden',
   },
+  scrollView: {flexGrow: 0},
   content: {gap: SPACING.md, padding: SPACING.lg, paddingBottom: 0},
   footer: {padding: SPACING.lg, paddingTop: SPACING.md},
 });

@@ -37,12 +37,12 @@ function useColumnCount(tiles: Tile[]): number {
 
 export function TileGrid({tiles}: {tiles: Tile[]}): ReactNode {
   const columnCount = useColumnCount(tiles);
+  // Slightly under the exact share, so that rounding cannot wrap the last column.
+  const width = `${99.9 / columnCount}%` as const;
   return (
     <Card style={styles.grid}>
       {tiles.map(({label, icon, badge, onPress}) => (
-        <View
-          key={label}
-          style={[styles.cell, {width: `${100 / columnCount - 0.01}%`}]}>
+        <View key={label} style={[styles.cell, {width}]}>
           <Touchable
             labels={[label, badge?.label]}
             onPress={onPress}
@@ -70,9 +70,9 @@ export function TileGrid({tiles}: {tiles: Tile[]}): ReactNode {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: SPACING.sm},
-  cell: {padding: SPACING.xs},
+  cell: {flexDirection: 'row', padding: SPACING.xs},
   tile: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     gap: 6,
     paddingVertical: 13,

@@ -5,11 +5,14 @@ import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {SECOND_MS} from '../../domain/time';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {COLORS, RADII, SPACING} from '../theme';
+import {FontScaleContext, useTextScale} from '../theme/layout';
 import {Notice} from './Notice';
 
 const DURATIONS_MS = {info: 4 * SECOND_MS, error: 10 * SECOND_MS};
 /** Keeps the button that is pinned to the bottom of a screen visible. */
 const FOOTER_CLEARANCE = 110;
+/** A toast cannot scroll. */
+const MAX_TEXT_SCALE = 1.4;
 
 export function showToast(type: 'info' | 'error', message: string): void {
   Toast.show({type, text1: message, visibilityTime: DURATIONS_MS[type]});
@@ -42,13 +45,15 @@ export function ToastHost(): ReactNode {
   const {bottom} = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
-    <Toast
-      config={RENDERERS}
-      position="bottom"
-      bottomOffset={bottom + FOOTER_CLEARANCE}
-      swipeable={false}
-      animationConfig={{type: 'timing', duration: isMotionReduced ? 0 : 200}}
-    />
+    <FontScaleContext value={useTextScale(MAX_TEXT_SCALE)}>
+      <Toast
+        config={RENDERERS}
+        position="bottom"
+        bottomOffset={bottom + FOOTER_CLEARANCE}
+        swipeable={false}
+        animationConfig={{type: 'timing', duration: isMotionReduced ? 0 : 200}}
+      />
+    </FontScaleContext>
   );
 }
 

@@ -17,6 +17,7 @@ describe('deriveAlertStage', () => {
     ['unconfirmed', 15, {phase: 'sending'}],
     ['sent', 129, {phase: 'sent'}],
     ['unanswered', 130, {phase: 'sent'}],
+    ['unanswered', -3600, {phase: 'sent'}],
     ['sent', 149, {phase: 'sent', request: null}],
     ['unanswered', 150, {phase: 'sent', request: null}],
     ['noGuardian', 11, {phase: 'sent', serverAlert: {deliveries: []}}],

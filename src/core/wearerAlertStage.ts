@@ -33,7 +33,8 @@ export function deriveAlertStage(
   if (serverAlert?.deliveries.length === 0) {
     return 'noGuardian';
   }
-  return nowMs - getWaitStartMs(alert) >= ANSWER_TIMEOUT_MS
+  // Absolute, so that setting the clock back does not withhold other help.
+  return Math.abs(nowMs - getWaitStartMs(alert)) >= ANSWER_TIMEOUT_MS
     ? 'unanswered'
     : 'sent';
 }

@@ -5,7 +5,7 @@ export const wearers = {
   alertCaption_one: 'Alert',
   alertCaption_other: 'Alerts',
   toCheck: 'To check',
-  search: 'Search by name',
+  search: 'Search',
   clearSearch: 'Clear the search',
   statuses: {
     ok: 'OK',

@@ -65,14 +65,7 @@ export function JoinScreen(): ReactNode {
         <Card title={t('join.heading')}>
           <AppText>{t('join.introduction')}</AppText>
           <Form form={form} submitLabel={t('join.submit')}>
-            <FormField
-              form={form}
-              name="code"
-              kind="identifier"
-              label={t('join.code')}
-              hint={t('join.codeHint')}
-              isLast
-            />
+            <FormField form={form} name="code" kind="wearerCode" isLast />
           </Form>
           <HomeButton variant="link" label={t('common.notNow')} />
         </Card>

@@ -8,6 +8,8 @@ import type {ResetCodeDelivery} from '../../../domain/user';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
+import {showToast} from '../../components/ToastHost';
+import {useAction} from '../../hooks/useAction';
 import {useForm} from '../../hooks/useForm';
 import {useRuntime} from '../../hooks/useRuntime';
 import type {RouteProps} from '../../navigation/routes';
@@ -42,13 +44,7 @@ function CodeRequestForm({
   return (
     <Form form={form} submitLabel={t('fields.requestCode')}>
       <AppText>{t('onboarding.reset.introduction')}</AppText>
-      <FormField
-        form={form}
-        name="email"
-        kind="email"
-        label={t('fields.email')}
-        isLast
-      />
+      <FormField form={form} name="email" kind="email" isLast />
     </Form>
   );
 }
@@ -74,20 +70,26 @@ function NewPasswordForm({
         title={t(`onboarding.reset.${delivery}.title`)}
         message={t(`onboarding.reset.${delivery}.message`, {email})}
       />
-      <FormField
-        form={form}
-        name="code"
-        kind="verificationCode"
-        label={t('fields.verificationCode')}
-      />
-      <FormField
-        form={form}
-        name="newPassword"
-        kind="newPassword"
-        label={t('fields.newPassword')}
-        isLast
-      />
+      <FormField form={form} name="code" kind="verificationCode" />
+      <FormField form={form} name="newPassword" kind="newPassword" isLast />
     </Form>
+  );
+}
+
+function ResendButton({email}: {email: string}): ReactNode {
+  const {t} = useTranslation();
+  const [requestResetCode] = useRequestResetCodeMutation();
+  const [resendCode, isBusy] = useAction(async () => {
+    await requestResetCode({email}).unwrap();
+    showToast('info', t('settings.email.codeSent'));
+  });
+  return (
+    <Button
+      variant="link"
+      label={t('fields.requestNewCode')}
+      isBusy={isBusy}
+      onPress={resendCode}
+    />
   );
 }
 
@@ -104,17 +106,11 @@ export function ForgotPasswordScreen({
       title={t('onboarding.reset.title')}
       onBack={() => navigation.goBack()}>
       {delivery ? (
-        <>
-          <NewPasswordForm email={email} delivery={delivery} />
-          <Button
-            variant="link"
-            label={t('fields.requestNewCode')}
-            onPress={() => setProgress({email})}
-          />
-        </>
+        <NewPasswordForm email={email} delivery={delivery} />
       ) : (
         <CodeRequestForm email={email} onRequested={setProgress} />
       )}
+      {delivery === 'email' && <ResendButton email={email} />}
     </OnboardingLayout>
   );
 }

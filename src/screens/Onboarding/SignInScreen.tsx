@@ -36,19 +36,8 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>): ReactNode {
         />
       )}
       <Form form={form} submitLabel={t('onboarding.signIn')}>
-        <FormField
-          form={form}
-          name="email"
-          kind="email"
-          label={t('fields.email')}
-        />
-        <FormField
-          form={form}
-          name="password"
-          kind="password"
-          label={t('fields.password')}
-          isLast
-        />
+        <FormField form={form} name="email" kind="email" />
+        <FormField form={form} name="password" kind="password" isLast />
       </Form>
       <Button
         variant="secondary"

@@ -14,7 +14,6 @@ import type {RouteProps} from '../../navigation/routes';
 import {useSignUpMutation} from '../../services/auth.api';
 import {Form} from '../shared/Form';
 import {FormField} from '../shared/FormField';
-import {ProfileFields} from '../shared/ProfileFields';
 import {OnboardingLayout} from './OnboardingLayout';
 
 export function SignUpScreen({navigation}: RouteProps<'SignUp'>): ReactNode {
@@ -47,19 +46,10 @@ export function SignUpScreen({navigation}: RouteProps<'SignUp'>): ReactNode {
       title={t('onboarding.signUp.title')}
       onBack={() => navigation.goBack()}>
       <Form form={form} submitLabel={t('onboarding.signUp.submit')}>
-        <ProfileFields form={form} />
-        <FormField
-          form={form}
-          name="email"
-          kind="email"
-          label={t('fields.email')}
-        />
-        <FormField
-          form={form}
-          name="password"
-          kind="newPassword"
-          label={t('fields.password')}
-        />
+        <FormField form={form} name="displayName" kind="displayName" />
+        <FormField form={form} name="phone" kind="phone" />
+        <FormField form={form} name="email" kind="email" />
+        <FormField form={form} name="password" kind="initialPassword" />
         <AppText variant="strong">{t('onboarding.signUp.role')}</AppText>
         <RadioGroup
           label={t('onboarding.signUp.role')}

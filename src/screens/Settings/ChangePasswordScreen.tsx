@@ -27,16 +27,9 @@ export function ChangePasswordScreen(): ReactNode {
           <FormField
             form={form}
             name="currentPassword"
-            kind="password"
-            label={t('fields.currentPassword')}
+            kind="currentPassword"
           />
-          <FormField
-            form={form}
-            name="newPassword"
-            kind="newPassword"
-            label={t('fields.newPassword')}
-            isLast
-          />
+          <FormField form={form} name="newPassword" kind="newPassword" isLast />
           <AppText>{t('settings.password.warning')}</AppText>
         </Form>
       </Card>

@@ -28,13 +28,7 @@ function CodeForm(): ReactNode {
       form={form}
       submitLabel={t('settings.email.submit')}
       closingMessage={t('checklist.passed.email')}>
-      <FormField
-        form={form}
-        name="code"
-        kind="verificationCode"
-        label={t('fields.verificationCode')}
-        isLast
-      />
+      <FormField form={form} name="code" kind="verificationCode" isLast />
     </Form>
   );
 }

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {userUpdateSchema} from '../../../domain/schemas/account';
-import {MAX_EMERGENCY_NOTE_LENGTH} from '../../../domain/user';
 import {AppText} from '../../components/AppText';
 import {useForm} from '../../hooks/useForm';
 import {useUpdateUserMutation} from '../../services/user.api';
@@ -24,13 +23,7 @@ function NoteForm({emergencyNote}: {emergencyNote: string}): ReactNode {
       submitLabel={t('common.save')}
       closingMessage={t('settings.emergencyNote.saved')}>
       <AppText>{t('settings.emergencyNote.introduction')}</AppText>
-      <FormField
-        form={form}
-        name="emergencyNote"
-        kind="multiline"
-        label={t('settings.emergencyNote.label')}
-        maxLength={MAX_EMERGENCY_NOTE_LENGTH}
-      />
+      <FormField form={form} name="emergencyNote" kind="emergencyNote" />
       <AppText variant="small">
         {t('settings.emergencyNote.visibility')}
       </AppText>

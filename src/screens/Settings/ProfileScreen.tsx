@@ -6,7 +6,7 @@ import {useForm} from '../../hooks/useForm';
 import {usePhoneNormalizer} from '../../hooks/usePhoneNormalizer';
 import {useUpdateUserMutation} from '../../services/user.api';
 import {Form} from '../shared/Form';
-import {ProfileFields} from '../shared/ProfileFields';
+import {FormField} from '../shared/FormField';
 import {Screen} from '../shared/Screen';
 import {UserCard} from './UserCard';
 
@@ -25,7 +25,8 @@ function ProfileForm({user}: {user: User}): ReactNode {
       form={form}
       submitLabel={t('common.save')}
       closingMessage={t('settings.profileSaved')}>
-      <ProfileFields form={form} />
+      <FormField form={form} name="displayName" kind="displayName" />
+      <FormField form={form} name="phone" kind="phone" isLast />
     </Form>
   );
 }

@@ -1,10 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ticketInputSchema} from '../../../domain/schemas/ticket';
-import {
-  MAX_TICKET_MESSAGE_LENGTH,
-  MAX_TICKET_SUBJECT_LENGTH,
-} from '../../../domain/ticket';
 import {Card} from '../../components/Card';
 import {selectPairedVest} from '../../core/vest.slice';
 import {useForm} from '../../hooks/useForm';
@@ -35,27 +31,9 @@ export function ContactSupportScreen(): ReactNode {
           form={form}
           submitLabel={t('support.submit')}
           closingMessage={t('support.sent')}>
-          <FormField
-            form={form}
-            name="subject"
-            kind="text"
-            label={t('support.subject')}
-            maxLength={MAX_TICKET_SUBJECT_LENGTH}
-          />
-          <FormField
-            form={form}
-            name="message"
-            kind="multiline"
-            label={t('support.message')}
-            maxLength={MAX_TICKET_MESSAGE_LENGTH}
-          />
-          <FormField
-            form={form}
-            name="vestSerial"
-            kind="identifier"
-            label={t('support.vestSerial')}
-            isLast
-          />
+          <FormField form={form} name="subject" kind="subject" />
+          <FormField form={form} name="message" kind="message" />
+          <FormField form={form} name="vestSerial" kind="vestSerial" isLast />
         </Form>
       </Card>
     </Screen>

@@ -63,7 +63,7 @@ function Frame({
 
   const scrollProps: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
-    style: [styles.fill, sideInsets],
+    style: [styles.body, sideInsets],
     contentContainerStyle: [styles.content, !footer && bottomInset],
     refreshControl: onRefresh && (
       <RefreshControl
@@ -83,7 +83,7 @@ function Frame({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <Backdrop gradient={gradient} darkHeight={headerBottom + heroHeight} />
       <View ref={headerRef} onLayout={measureHeader}>
@@ -162,7 +162,8 @@ export function ListScreen<Item extends {id: string}>({
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
+  screen: {flex: 1, backgroundColor: COLORS.background},
+  body: {flex: 1},
   content: {padding: SPACING.md},
   stack: {gap: SPACING.md},
   hero: {zIndex: 1},
