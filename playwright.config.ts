@@ -21,6 +21,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'acceptance', testDir: 'test/acceptance'},
+    {name: 'preview', testDir: 'test/preview'},
     {name: 'screens', testDir: 'test/screens'},
   ],
 });

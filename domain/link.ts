@@ -7,7 +7,7 @@ export const LINK_STATUSES = [
   'declined',
   'removed',
 ] as const;
-export type LinkStatus = (typeof LINK_STATUSES)[number];
+type LinkStatus = (typeof LINK_STATUSES)[number];
 
 export const MAX_ACTIVE_GUARDIANS = 10;
 export const MAX_FOLLOWED_WEARERS = 50;

@@ -28,7 +28,3 @@ export interface SocketPayloads {
 }
 
 export type SocketEventName = keyof SocketPayloads;
-
-export type ServerToClientEvents = {
-  [Name in SocketEventName]: (payload: SocketPayloads[Name]) => void;
-};

@@ -25,7 +25,7 @@ export interface Contact {
 }
 
 /** `unavailable`: the server has no mail server, so it sends no e-mail. */
-export type EmailStatus = 'confirmed' | 'unconfirmed' | 'unavailable';
+type EmailStatus = 'confirmed' | 'unconfirmed' | 'unavailable';
 
 export interface User extends Contact {
   email: string;

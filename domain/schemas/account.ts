@@ -37,7 +37,7 @@ function isTimeZone(timeZone: string | undefined): boolean {
   }
 }
 
-export const emailSchema = limitLength(
+const emailSchema = limitLength(
   createStringSchema(text => normalizeIdentifier(text).toLowerCase()),
   MAX_EMAIL_LENGTH,
 )

@@ -26,7 +26,7 @@ const VALIDATION_DESCRIPTIONS = {
 } as const;
 export type ValidationCode = keyof typeof VALIDATION_DESCRIPTIONS;
 
-export interface ValidationFailure {
+interface ValidationFailure {
   /** Names each invalid field and its constraint. Never contains the input. */
   message: string;
   fields: Record<string, ValidationCode>;
@@ -35,7 +35,7 @@ export interface ValidationFailure {
 type ValidationResult<Value> =
   {isValid: true; value: Value} | ({isValid: false} & ValidationFailure);
 
-export function isValidationCode(code: string): code is ValidationCode {
+function isValidationCode(code: string): code is ValidationCode {
   return code in VALIDATION_DESCRIPTIONS;
 }
 
