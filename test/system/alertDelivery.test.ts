@@ -6,10 +6,10 @@ import {
   waitForAlertState,
 } from '../support/app/realServerScenario';
 import {startSmtpServer} from '../support/server/loopbackServers';
-import {startServerProcess} from '../support/server/serverProcess';
+import {startServerProcess} from '../../dev/serverProcess';
 import {createTestDatabase} from '../support/server/testDatabase';
 import {waitUntil} from '../support/waitUntil';
-import {startReverseProxy} from './reverseProxy';
+import {startReverseProxy} from '../../dev/reverseProxy';
 
 /** Shorter than the repeat interval, so that no repeat can pass for the first alert. */
 const ALARM_TIMEOUT_MS = 40_000;
@@ -29,7 +29,7 @@ async function startProxiedServer() {
   let serverProcess = await startServerProcess(environment);
   const proxy = await startReverseProxy(() => serverProcess.port);
   const killProcess = () => serverProcess.stop('SIGKILL');
-  cleanups.push(proxy.close, killProcess);
+  cleanups.push(proxy.closeProxy, killProcess);
   return {
     url: proxy.url,
     clock: systemClock,

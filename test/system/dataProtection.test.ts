@@ -6,7 +6,7 @@ import {
   PERSONAL_DATA,
 } from '../support/server/populatedNetwork';
 import {createTestDatabase} from '../support/server/testDatabase';
-import {TEST_ENCRYPTION_KEY} from '../support/server/testServer';
+import {TEST_ENCRYPTION_KEY} from '../../dev/serverProcess';
 import {
   createTestWearer,
   signInTestUser,

@@ -1,6 +1,6 @@
 import {TEST_RELAY_SECRET, useCleanup} from './jestSupport';
 import {startRelayServer, startSmtpServer} from './loopbackServers';
-import {runAdminCommand, startServerProcess} from './serverProcess';
+import {runAdminCommand, startServerProcess} from '../../../dev/serverProcess';
 import {createTestDatabase} from './testDatabase';
 
 /**

@@ -1,10 +1,8 @@
+import {TEST_ENCRYPTION_KEY, TEST_JWT_SECRET} from '../../../dev/serverProcess';
 import {createLogger} from '../../../server/logger';
 import {startServer} from '../../../server/startServer';
 import {createFakeClock} from '../fakeClock';
 import {createTestDatabase} from './testDatabase';
-
-export const TEST_JWT_SECRET = 'test-secret-of-at-least-32-characters';
-export const TEST_ENCRYPTION_KEY = Buffer.alloc(32, 1);
 
 /**
  * Starts the real server in this process, on plain HTTP and a free port.

@@ -1,19 +1,28 @@
 import {once} from 'node:events';
 import http from 'node:http';
 import net from 'node:net';
-import {pipeline} from 'node:stream';
+import {pipeline, type Duplex} from 'node:stream';
 
 const HOST = '127.0.0.1';
 
-const ignoreError = () => undefined;
-const addProxyHeader = ({headers}) => ({
-  ...headers,
-  'x-forwarded-proto': 'https',
-});
+interface ReverseProxy {
+  url: string;
+  closeProxy: () => void;
+}
+
+const ignoreError = (): void => undefined;
+
+function addProxyHeader({
+  headers,
+}: http.IncomingMessage): http.IncomingHttpHeaders {
+  return {...headers, 'x-forwarded-proto': 'https'};
+}
 
 /** Stands in for the TLS proxy that the production server requires. */
-export async function startReverseProxy(getUpstreamPort) {
-  function forwardRequest(request, response) {
+export async function startReverseProxy(
+  getUpstreamPort: () => number,
+): Promise<ReverseProxy> {
+  const forwardRequest: http.RequestListener = (request, response) => {
     const options = {
       host: HOST,
       port: getUpstreamPort(),
@@ -23,15 +32,16 @@ export async function startReverseProxy(getUpstreamPort) {
       agent: false,
     };
     const upstreamRequest = http.request(options, upstreamResponse => {
-      response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
+      const {statusCode = 502, headers} = upstreamResponse;
+      response.writeHead(statusCode, headers);
       pipeline(upstreamResponse, response, ignoreError);
     });
     request.pipe(upstreamRequest).on('error', () => response.destroy());
-  }
+  };
 
-  function forwardUpgrade(request, socket) {
+  function forwardUpgrade(request: http.IncomingMessage, socket: Duplex): void {
     const headerLines = Object.entries(addProxyHeader(request)).map(
-      ([name, value]) => `${name}: ${value}\r\n`,
+      ([name, value]) => `${name}: ${String(value)}\r\n`,
     );
     const upstreamSocket = net.connect(getUpstreamPort(), HOST);
     upstreamSocket.write(
@@ -45,7 +55,7 @@ export async function startReverseProxy(getUpstreamPort) {
     .on('upgrade', forwardUpgrade);
   await once(server.listen(0, HOST), 'listening');
   return {
-    url: `http://${HOST}:${server.address().port}`,
-    close: () => server.close().closeAllConnections(),
+    url: `http://${HOST}:${(server.address() as net.AddressInfo).port}`,
+    closeProxy: () => server.close().closeAllConnections(),
   };
 }

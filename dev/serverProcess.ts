@@ -1,20 +1,43 @@
-import {execFile, spawn} from 'node:child_process';
+import {
+  execFile,
+  spawn,
+  type ChildProcessWithoutNullStreams,
+} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {promisify} from 'node:util';
-import {systemClock} from '../../../domain/clock';
-import {TEST_ENCRYPTION_KEY, TEST_JWT_SECRET} from './testServer';
+import {systemClock, type Clock} from '../domain/clock';
 
-/**
- * Apart from dist/server, so that a test never replaces a running server's
- * files.
- */
+export const TEST_JWT_SECRET = 'test-secret-of-at-least-32-characters';
+export const TEST_ENCRYPTION_KEY = Buffer.alloc(32, 1);
+
+/** Apart from dist/server, so that no running server's files are replaced. */
 const BUILD_DIRECTORY = 'dist/test-server';
 
-let buildResult;
+interface ExitResult {
+  exitCode: number | null;
+  output: string;
+}
 
-/** Runs the production build, once per test file. */
-function buildServer() {
+interface EntryPointProcess {
+  child: ChildProcessWithoutNullStreams;
+  exitResult: Promise<ExitResult>;
+  getOutput: () => string;
+}
+
+interface ServerProcess {
+  url: string;
+  port: number;
+  pid: number;
+  clock: Clock;
+  getOutput: () => string;
+  stop: (signal?: NodeJS.Signals) => Promise<ExitResult>;
+}
+
+let buildResult: Promise<unknown> | undefined;
+
+/** Runs the production build, once per test file or benchmark run. */
+function buildServer(): Promise<unknown> {
   buildResult ??= promisify(execFile)('npm', [
     'run',
     'build:server',
@@ -24,7 +47,11 @@ function buildServer() {
   return buildResult;
 }
 
-async function spawnEntryPoint(name, args, environment) {
+async function spawnEntryPoint(
+  name: 'main' | 'admin',
+  args: string[],
+  environment: NodeJS.ProcessEnv,
+): Promise<EntryPointProcess> {
   await buildServer();
   const child = spawn(
     process.execPath,
@@ -43,10 +70,10 @@ async function spawnEntryPoint(name, args, environment) {
   );
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', chunk => (output += chunk));
+    stream.setEncoding('utf8').on('data', (chunk: string) => (output += chunk));
   }
-  const exitResult = once(child, 'close').then(([exitCode]) => ({
-    exitCode,
+  const exitResult = once(child, 'close').then(() => ({
+    exitCode: child.exitCode,
     output,
   }));
   return {child, exitResult, getOutput: () => output};
@@ -57,29 +84,31 @@ async function spawnEntryPoint(name, args, environment) {
  * a client must send `X-Forwarded-Proto: https`. `environment` needs
  * DATABASE_URL. Rejects with the output if the process exits instead.
  */
-export async function startServerProcess(environment) {
+export async function startServerProcess(
+  environment: NodeJS.ProcessEnv,
+): Promise<ServerProcess> {
   const {child, exitResult, getOutput} = await spawnEntryPoint(
     'main',
     [],
     environment,
   );
-  const port = await new Promise((resolve, reject) => {
+  const logLine = await new Promise<string>((resolve, reject) => {
     createInterface({input: child.stdout}).on('line', line => {
       if (line.includes('"Server listening"')) {
-        resolve(JSON.parse(line).port);
+        resolve(line);
       }
     });
-    exitResult.then(({exitCode, output}) =>
+    void exitResult.then(({exitCode, output}) =>
       reject(new Error(`The server exited with code ${exitCode}: ${output}`)),
     );
   });
+  const {port, pid} = JSON.parse(logLine) as {port: number; pid: number};
   return {
     url: `${environment.TLS_CERT_FILE ? 'https' : 'http'}://127.0.0.1:${port}`,
     port,
-    pid: child.pid,
+    pid,
     clock: systemClock,
     getOutput,
-    /** Sends `signal` and returns `{exitCode, output}`. */
     stop: (signal = 'SIGTERM') => {
       child.kill(signal);
       return exitResult;
@@ -87,8 +116,11 @@ export async function startServerProcess(environment) {
   };
 }
 
-/** Runs the built admin command and returns `{exitCode, output}`. */
-export async function runAdminCommand(environment, args, input = '') {
+export async function runAdminCommand(
+  environment: NodeJS.ProcessEnv,
+  args: string[],
+  input = '',
+): Promise<ExitResult> {
   const {child, exitResult} = await spawnEntryPoint('admin', args, environment);
   child.stdin.end(input);
   return exitResult;
