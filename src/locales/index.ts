@@ -2,7 +2,9 @@
 import 'intl-pluralrules';
 import {createInstance, type i18n as I18n} from 'i18next';
 import {LANGUAGES, type Language} from '../../domain/user';
+import {de} from './de';
 import {en} from './en';
+import {fr} from './fr';
 
 export function resolveLanguage(
   preferredLanguage: Language | null,
@@ -21,7 +23,11 @@ export function createI18n(): I18n {
   void i18n.init({
     lng: 'en',
     fallbackLng: 'en',
-    resources: {en: {translation: en}},
+    resources: {
+      en: {translation: en},
+      fr: {translation: fr},
+      de: {translation: de},
+    } satisfies Record<Language, unknown>,
     initAsync: false,
     // No translation is rendered as HTML.
     interpolation: {escapeValue: false},

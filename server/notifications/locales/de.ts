@@ -8,7 +8,7 @@ export const de: EmailStrings = {
     test: name => `${name} hat einen Testalarm gesendet`,
   },
   testPrefix: '[Test] ',
-  unansweredPrefix: 'Noch hat niemand reagiert: ',
+  unansweredPrefix: 'Noch hat niemand geantwortet: ',
   positionPrefix: 'Standort gefunden: ',
   time: time => `Zeit: ${time}`,
   position: (coordinates, accuracyM) =>
@@ -16,11 +16,11 @@ export const de: EmailStrings = {
   noPosition: 'Standort nicht verfügbar',
   dropHeight: metres => `Fallhöhe: ${metres} m`,
   harnessRisk:
-    'Die Person hängt möglicherweise im Auffanggurt und muss schnell befreit werden.',
+    'Die Person hängt vielleicht im Auffanggurt und muss schnell befreit werden.',
   phone: phone => `Telefon: ${phone}`,
   emergencyNote: 'Die Notfallnotiz finden Sie in der App.',
   alertAdvice: emergencyNumber =>
-    `Öffnen Sie Vestline und bestätigen Sie den Alarm, wenn Sie sich um Hilfe kümmern. Wenn Sie die Person nicht erreichen, rufen Sie die ${emergencyNumber} an.`,
+    `Öffnen Sie Vestline und tippen Sie auf „Übernehmen“, wenn Sie für Hilfe sorgen. Wenn Sie die Person nicht erreichen, rufen Sie die ${emergencyNumber} an.`,
   testAdvice: 'Dies ist nur ein Test. Niemand braucht Hilfe.',
   testEnded: name => `Der Testalarm von ${name} ist beendet`,
   allClear: name => `Entwarnung: Der Alarm für ${name} ist beendet`,
@@ -31,7 +31,7 @@ export const de: EmailStrings = {
   resolvedBy: name => `Beendet von ${name}.`,
   offlineSubject: name => `${name} ist offline`,
   offlineAdvice: time =>
-    `Der letzte Kontakt zur Weste war am ${time}. Ein Sturz wird Ihnen möglicherweise nicht gemeldet. Bitte sehen Sie nach der Person.`,
+    `Der letzte Kontakt zur Weste war am ${time}. Ein Sturz wird Ihnen vielleicht nicht gemeldet. Bitte sehen Sie nach der Person.`,
   codeSubjects: {
     email_confirmation:
       'Ihr Code zum Bestätigen Ihrer E-Mail-Adresse bei Vestline',
@@ -39,7 +39,7 @@ export const de: EmailStrings = {
   },
   codeAdvice: minutes =>
     `Geben Sie diesen Code innerhalb von ${minutes} Minuten in der App ein. Wenn Sie ihn nicht angefordert haben, ignorieren Sie diese Nachricht.`,
-  ticketSubject: 'Der Vestline-Support hat Ihnen geantwortet',
-  ticketAdvice: 'Öffnen Sie den Support in der App, um die Antwort zu lesen.',
+  ticketSubject: 'Der Vestline-Service hat Ihnen geantwortet',
+  ticketAdvice: 'Öffnen Sie „Service“ in der App, um die Antwort zu lesen.',
   channelTest: 'Vestline kann Ihnen E-Mails senden',
 };

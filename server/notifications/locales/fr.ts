@@ -20,7 +20,7 @@ export const fr: EmailStrings = {
   phone: phone => `Téléphone : ${phone}`,
   emergencyNote: 'Sa note d’urgence se trouve dans l’application.',
   alertAdvice: emergencyNumber =>
-    `Ouvrez Vestline et prenez l’alerte en charge si vous lui portez secours. Si vous n’arrivez pas à joindre cette personne, appelez le ${emergencyNumber}.`,
+    `Ouvrez Vestline et prenez l’alerte en charge si vous lui apportez de l’aide. Si vous n’arrivez pas à joindre cette personne, appelez le ${emergencyNumber}.`,
   testAdvice: 'Ce n’est qu’un test. Personne n’a besoin d’aide.',
   testEnded: name => `L’alerte de test envoyée par ${name} est terminée`,
   allClear: name => `Fin d’alerte pour ${name}`,
@@ -28,7 +28,7 @@ export const fr: EmailStrings = {
     helped: 'Cette personne a reçu de l’aide.',
     false_alarm: 'C’était une fausse alerte.',
   },
-  resolvedBy: name => `Alerte clôturée par ${name}.`,
+  resolvedBy: name => `Alerte terminée par ${name}.`,
   offlineSubject: name => `${name} est hors ligne`,
   offlineAdvice: time =>
     `Le dernier contact avec son gilet date du ${time}. Une chute pourrait ne pas vous être signalée. Prenez de ses nouvelles.`,

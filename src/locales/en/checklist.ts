@@ -137,4 +137,9 @@ export const checklist = {
       'Some phones have a second battery saver from their maker. If yours has one, let Vestline run there too.',
     open: 'Open the battery saver',
   },
+  forceQuit: {
+    title: 'Leave Vestline open',
+    message:
+      'You can lock your iPhone and use other apps. But do not swipe Vestline closed: a fall would raise no alert until you open it again.',
+  },
 };

@@ -10,12 +10,12 @@ export const faq = {
       battery: {
         question: 'When should I charge the vest?',
         answer:
-          'Home shows the battery level. Vestline warns you when it drops below {{lowBatteryPct}}%, and again at {{criticalBatteryPct}}%. The vest’s own manual explains how to charge it.',
+          'Home shows the battery level. Vestline warns you when it drops below {{lowBatteryPct}}%, and again at {{criticalBatteryPct}}%. To charge the vest, follow its manual.',
       },
       cartridge: {
         question: 'What do I do after the airbag has fired?',
         answer:
-          'The airbag cannot inflate again until the cartridge is replaced. Follow the vest’s manual, or ask its supplier to check the vest. The red warning goes away once the vest reports a new cartridge.',
+          'Before you rely on the vest again, follow its manual or ask its supplier to check it. The red warning goes away once the vest reports that its cartridge is ready.',
       },
     },
   },
@@ -30,7 +30,7 @@ export const faq = {
       phone: {
         question: 'Do I need to carry my phone?',
         answer:
-          'Yes. The vest reports a fall to your phone, and the phone sends the alert. Keep it with you, charged and online. You can lock it, but do not swipe Vestline closed.',
+          'Yes. The vest reports a fall to your phone, and the phone sends the alert. Keep it with you, charged and online. You can lock it, but do not swipe Vestline closed. On an iPhone, a fall would then raise no alert until you open it again.',
       },
       night: {
         question: 'What do I do when I take the vest off?',
@@ -50,7 +50,7 @@ export const faq = {
       fall: {
         question: 'What happens when I fall?',
         answer:
-          'Your phone sounds an alarm and counts down for {{countdownSeconds}} seconds. If you do not cancel, your guardians are alerted, and alerted again until one of them answers. Your screen shows who has answered.',
+          'When the vest reports a fall, your phone sounds an alarm and counts down for {{countdownSeconds}} seconds. If you do not cancel, your guardians are alerted, and alerted again until one of them answers. Your screen shows who has answered.',
       },
       emergency: {
         question: 'Does Vestline call the emergency services?',

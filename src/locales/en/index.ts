@@ -49,3 +49,6 @@ export const en = {
   wearerAlert,
   wearers,
 };
+
+/** Makes a missing or extra key in another language a type error. */
+export type Translation = typeof en;

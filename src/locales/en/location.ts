@@ -2,7 +2,7 @@ export const location = {
   title: 'Location',
   sharingTitle: 'Location sharing',
   reason:
-    'Let the guardians you choose see where you are. To keep this working while the app is closed, allow location all the time when your phone asks.',
+    'Let the guardians you choose see where you are. To keep this working while the app is not on screen, allow location all the time when your phone asks.',
   share: 'Share my location',
   lastFix: 'Last update',
   noFix: 'None yet',

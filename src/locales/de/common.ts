@@ -1,0 +1,36 @@
+import type {Translation} from '../en';
+
+export const common: Translation['common'] = {
+  appName: 'Vestline',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  done: 'Fertig',
+  save: 'Speichern',
+  retry: 'Noch einmal versuchen',
+  notNow: 'Später',
+  goHome: 'Zur Startseite',
+  openSettings: 'Einstellungen öffnen',
+  showPassword: 'Passwort zeigen',
+  hidePassword: 'Passwort verbergen',
+  loading: 'Lädt…',
+  loadFailed: 'Das Laden hat nicht geklappt',
+  renderFailed: 'Diese Seite lässt sich nicht anzeigen',
+  unknown: 'Unbekannt',
+  today: 'Heute',
+  dateTime: '{{date}}, {{time}}',
+  age: {
+    now: 'gerade eben',
+    minutes_one: 'vor {{count}} Minute',
+    minutes_other: 'vor {{count}} Minuten',
+    hours_one: 'vor {{count}} Stunde',
+    hours_other: 'vor {{count}} Stunden',
+    days_one: 'vor {{count}} Tag',
+    days_other: 'vor {{count}} Tagen',
+  },
+  discard: {
+    question: 'Diese Seite verlassen?',
+    explanation: 'Ihre Eingaben gehen dann verloren.',
+    confirm: 'Ja, verlassen',
+    dismiss: 'Hier bleiben',
+  },
+};

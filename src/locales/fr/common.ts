@@ -1,0 +1,36 @@
+import type {Translation} from '../en';
+
+export const common: Translation['common'] = {
+  appName: 'Vestline',
+  back: 'Retour',
+  cancel: 'Annuler',
+  done: 'Terminé',
+  save: 'Enregistrer',
+  retry: 'Réessayer',
+  notNow: 'Plus tard',
+  goHome: 'Aller à l’accueil',
+  openSettings: 'Ouvrir les réglages',
+  showPassword: 'Afficher le mot de passe',
+  hidePassword: 'Masquer le mot de passe',
+  loading: 'Un instant…',
+  loadFailed: 'Le chargement a échoué',
+  renderFailed: 'Cet écran n’a pas pu s’afficher',
+  unknown: 'Inconnu',
+  today: 'Aujourd’hui',
+  dateTime: '{{date}}, {{time}}',
+  age: {
+    now: 'à l’instant',
+    minutes_one: 'il y a {{count}} min',
+    minutes_other: 'il y a {{count}} min',
+    hours_one: 'il y a {{count}} heure',
+    hours_other: 'il y a {{count}} heures',
+    days_one: 'il y a {{count}} jour',
+    days_other: 'il y a {{count}} jours',
+  },
+  discard: {
+    question: 'Quitter cet écran ?',
+    explanation: 'Ce que vous avez écrit ici sera perdu.',
+    confirm: 'Oui, quitter',
+    dismiss: 'Continuer à écrire',
+  },
+};
