@@ -16,3 +16,12 @@ export function groupBy<Item, Key>(
 export function getIds(rows: {id: string}[]): string[] {
   return rows.map(({id}) => id);
 }
+
+export function splitIntoChunks<Item>(
+  items: Item[],
+  chunkSize: number,
+): Item[][] {
+  return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

@@ -81,7 +81,9 @@ export async function closePools(pools: Pools): Promise<void> {
   await Promise.all(Object.values(pools).map(pool => pool.end()));
 }
 
-function createConnection(client: pg.Client | pg.PoolClient): Connection {
+export function createConnection(
+  client: pg.Client | pg.PoolClient,
+): Connection {
   return drizzle({client, casing: 'snake_case'});
 }
 

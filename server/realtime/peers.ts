@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 import pg from 'pg';
 import {SECOND_MS} from '../../domain/time';
+import {splitIntoChunks} from '../collections';
 import type {Resources, ServerContext} from '../context';
 import {getPrimaryKeyId} from '../crypto/keyring';
 import {LOCK_NAMESPACES} from '../db/advisoryLocks';
@@ -34,18 +35,9 @@ export async function notifyPeers(
   {pools, processId}: Resources,
   changes: Change[],
 ): Promise<void> {
-  const payloads: string[] = [];
-  for (
-    let index = 0;
-    index < changes.length;
-    index += MAX_CHANGES_PER_PAYLOAD
-  ) {
-    const payload: PeerPayload = {
-      processId,
-      changes: changes.slice(index, index + MAX_CHANGES_PER_PAYLOAD),
-    };
-    payloads.push(JSON.stringify(payload));
-  }
+  const payloads = splitIntoChunks(changes, MAX_CHANGES_PER_PAYLOAD).map(
+    chunk => JSON.stringify({processId, changes: chunk} satisfies PeerPayload),
+  );
   await withConnection(pools.realtime, db => notifyPayloads(db, {payloads}));
 }
 
