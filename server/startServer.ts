@@ -1,7 +1,9 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
+import {createBatchedAction} from './alerts/batchedAction';
+import {saveReceipts} from './alerts/receipts';
 import {createAlertScheduler} from './alerts/scheduler';
-import {createAlertSender} from './alerts/send';
+import {sendAlerts} from './alerts/send';
 import {createTokenCodec} from './auth/tokens';
 import {createServerContext, type ContextOptions} from './context';
 import {closePools} from './db/pool';
@@ -49,7 +51,8 @@ async function createApiContext(
     ...context,
     tokens: await createTokenCodec(jwtSecret, context.clock),
     quotas: createQuotas(context.pools.requests),
-    sendAlert: createAlertSender(context),
+    sendAlert: createBatchedAction(context, 'realtime', sendAlerts),
+    saveReceipt: createBatchedAction(context, 'requests', saveReceipts),
     alertScheduler: createAlertScheduler(context),
   };
 }

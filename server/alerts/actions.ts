@@ -1,4 +1,4 @@
-import {eq, sql} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {isAlertActive, type Alert, type AlertOutcome} from '../../domain/alert';
 import {REMINDER_DELAY_MS} from '../../domain/alertSchedule';
 import {
@@ -7,9 +7,10 @@ import {
   hasAckFrom,
 } from '../../domain/alertTransitions';
 import type {Position} from '../../domain/position';
-import {toIsoTime, type IsoTime} from '../../domain/time';
+import {toIsoTime} from '../../domain/time';
 import {alertReceipts, alerts, eventPositions} from '../db/schema';
-import type {UserTransaction} from '../db/transaction';
+import type {Transaction, UserTransaction} from '../db/transaction';
+import {saveEventPosition} from '../events/queries';
 import {throwIfRefused} from '../http/apiError';
 import {enqueueNotifications} from '../notifications/outbox';
 import {markAlertsResolved} from './resolution';
@@ -56,11 +57,8 @@ export async function updateAlertPosition(
   if (!acceptsPosition(alert, position)) {
     return;
   }
-  const {id, wearer, occurredAt} = alert;
-  await tx.db
-    .insert(eventPositions)
-    .values({eventId: id, wearerId: wearer.id, position, occurredAt})
-    .onConflictDoUpdate({target: eventPositions.eventId, set: {position}});
+  const {id, wearer} = alert;
+  await saveEventPosition(tx, alert, position);
   if (isAlertActive(alert) && !alert.position) {
     await enqueueNotifications(tx, 'alert_position', [
       {alertId: id, wearerId: wearer.id},
@@ -69,37 +67,26 @@ export async function updateAlertPosition(
   tx.publish({topic: 'alert:update', id});
 }
 
-async function saveReceipt(
-  tx: UserTransaction,
-  alertId: string,
-  ackAt: IsoTime | null,
+async function saveAck(
+  {db, now, nowMs}: Transaction,
+  {id, type, state}: Alert,
+  guardianId: string,
 ): Promise<void> {
-  await tx.withOwnerRights(({db}) =>
-    db
-      .insert(alertReceipts)
-      .values({
-        alertId,
-        guardianId: tx.caller.userId,
-        deliveredAt: tx.now,
-        ackAt,
-      })
-      .onConflictDoUpdate({
-        target: [alertReceipts.alertId, alertReceipts.guardianId],
-        set: {ackAt: sql`coalesce(${alertReceipts.ackAt}, excluded.ack_at)`},
-      }),
-  );
-}
-
-export async function confirmDelivery(
-  tx: UserTransaction,
-  {id, deliveries}: Alert,
-): Promise<void> {
-  const delivery = deliveries.find(
-    ({guardianId}) => guardianId === tx.caller.userId,
-  );
-  if (!delivery?.deliveredAt) {
-    await saveReceipt(tx, id, null);
-    tx.publish({topic: 'alert:update', id});
+  await db
+    .insert(alertReceipts)
+    .values({alertId: id, guardianId, deliveredAt: now, ackAt: now})
+    .onConflictDoUpdate({
+      target: [alertReceipts.alertId, alertReceipts.guardianId],
+      set: {ackAt: now},
+    });
+  if (state === 'sent') {
+    // A test alert keeps the deadline at which it closes.
+    const dueAt =
+      type === 'test' ? undefined : toIsoTime(nowMs + REMINDER_DELAY_MS);
+    await db
+      .update(alerts)
+      .set({state: 'acknowledged', acknowledgedAt: now, dueAt})
+      .where(eq(alerts.id, id));
   }
 }
 
@@ -107,23 +94,9 @@ export async function acknowledgeAlert(
   tx: UserTransaction,
   alert: Alert,
 ): Promise<void> {
-  if (!isAlertActive(alert) || hasAckFrom(alert, tx.caller.userId)) {
-    return;
+  const {userId} = tx.caller;
+  if (isAlertActive(alert) && !hasAckFrom(alert, userId)) {
+    await tx.withOwnerRights(ownerTx => saveAck(ownerTx, alert, userId));
+    tx.publish({topic: 'alert:ack', id: alert.id});
   }
-  const {id} = alert;
-  await saveReceipt(tx, id, tx.now);
-  if (alert.state === 'sent') {
-    // A test alert keeps the deadline at which it closes.
-    const dueAt =
-      alert.type === 'test'
-        ? undefined
-        : toIsoTime(tx.nowMs + REMINDER_DELAY_MS);
-    await tx.withOwnerRights(({db}) =>
-      db
-        .update(alerts)
-        .set({state: 'acknowledged', acknowledgedAt: tx.now, dueAt})
-        .where(eq(alerts.id, id)),
-    );
-  }
-  tx.publish({topic: 'alert:ack', id});
 }

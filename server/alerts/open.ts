@@ -5,6 +5,7 @@ import type {EventInput} from '../../domain/event';
 import {toIsoTime} from '../../domain/time';
 import {isHeightModel} from '../../domain/vestModels';
 import {alerts, vests} from '../db/schema';
+import {defineStatement, type Placeholders} from '../db/statement';
 import type {UserTransaction} from '../db/transaction';
 import type {UserRequest} from '../http/route';
 import {SCHEDULER_INTERVAL_MS} from './scheduler';
@@ -16,36 +17,52 @@ export function isAlertEvent(event: EventInput): event is AlertEvent {
   return isAlertType(event.type);
 }
 
-export async function openAlerts(
+const selectVestModel = defineStatement(
+  'select_vest_model',
+  (db, {userId}: Placeholders<{userId: string}>) =>
+    db
+      .select({model: vests.model})
+      .from(vests)
+      .where(eq(vests.wearerId, userId)),
+);
+
+type NewAlertRow = Pick<
+  typeof alerts.$inferSelect,
+  | 'id'
+  | 'wearerId'
+  | 'type'
+  | 'occurredAt'
+  | 'dropHeightM'
+  | 'harnessRisk'
+  | 'state'
+  | 'dueAt'
+>;
+
+const insertAlert = defineStatement(
+  'insert_alert',
+  (db, row: Placeholders<NewAlertRow>) => db.insert(alerts).values(row),
+);
+
+export async function openAlert(
   {db, caller, nowMs}: UserTransaction,
-  alertEvents: AlertEvent[],
+  event: AlertEvent,
 ): Promise<void> {
-  if (alertEvents.length === 0) {
-    return;
-  }
-  const [vest] = await db
-    .select({model: vests.model})
-    .from(vests)
-    .where(eq(vests.wearerId, caller.userId));
-  const hasHeightModel = vest !== undefined && isHeightModel(vest.model);
-  await db.insert(alerts).values(
-    alertEvents.map((event): typeof alerts.$inferInsert => {
-      const {id, type, occurredAt, dropHeightM, cancelledAt} = event;
-      const dueAtMs = Math.max(nowMs, Date.parse(getCountdownEnd(event)));
-      return {
-        id,
-        wearerId: caller.userId,
-        type,
-        occurredAt,
-        dropHeightM,
-        // A drop height identifies a height model that is not registered yet.
-        harnessRisk:
-          type === 'fall' && (hasHeightModel || dropHeightM !== undefined),
-        state: cancelledAt ? 'cancelled' : 'countdown',
-        dueAt: cancelledAt ? null : toIsoTime(dueAtMs),
-      };
-    }),
-  );
+  const {id, type, occurredAt, dropHeightM = null, cancelledAt} = event;
+  const [vest] = await selectVestModel(db, caller);
+  // A drop height identifies a height model that is not registered yet.
+  const hasHeightModel =
+    dropHeightM !== null || (vest !== undefined && isHeightModel(vest.model));
+  const dueAtMs = Math.max(nowMs, Date.parse(getCountdownEnd(event)));
+  await insertAlert(db, {
+    id,
+    wearerId: caller.userId,
+    type,
+    occurredAt,
+    dropHeightM,
+    harnessRisk: type === 'fall' && hasHeightModel,
+    state: cancelledAt ? 'cancelled' : 'countdown',
+    dueAt: cancelledAt ? null : toIsoTime(dueAtMs),
+  });
 }
 
 /**

@@ -47,7 +47,7 @@ export const selectAlerts = defineStatement(
       .orderBy(alerts.occurredAt, alerts.id),
 );
 
-const IS_RECIPIENT = sql<boolean>`(${IS_LINK_ACTIVE} and coalesce(${links.id} = any(${alerts.alertedLinkIds}), ${IS_ALERT_ACTIVE}))`;
+export const IS_RECIPIENT = sql<boolean>`(${IS_LINK_ACTIVE} and coalesce(${links.id} = any(${alerts.alertedLinkIds}), ${IS_ALERT_ACTIVE}))`;
 
 /**
  * The recipients of each alert, and the former guardians who acknowledged it.

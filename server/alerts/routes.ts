@@ -8,7 +8,6 @@ import {handleAsUser, parseId, type UserRoute} from '../http/route';
 import {
   acknowledgeAlert,
   cancelAlert,
-  confirmDelivery,
   resolveAlert,
   updateAlertPosition,
 } from './actions';
@@ -58,7 +57,8 @@ export const alertRoutes: UserRoute[] = [
     method: 'post',
     path: '/alerts/:id/receipt',
     access: 'guardian',
-    handle: handleAction(() => confirmDelivery),
+    handle: ({context, caller, params}) =>
+      context.saveReceipt({alertId: parseId(params), caller}),
   },
   {
     method: 'post',

@@ -8,9 +8,11 @@ import {throwUnavailable} from './errors';
 export type Connection = NodePgDatabase;
 
 /**
- * Separate pools, so that no other work makes an alert wait for a connection.
+ * The pools are separate so that no other work makes an alert wait for a
+ * connection: `emergencies` stores falls, and `realtime` sends and broadcasts.
  */
-export type Pools = Record<'requests' | 'realtime' | 'background', pg.Pool>;
+export type PoolName = 'requests' | 'emergencies' | 'realtime' | 'background';
+export type Pools = Record<PoolName, pg.Pool>;
 
 const TIMEOUT_MS = 5 * SECOND_MS;
 const MIN_POOL_SIZE = 4;
@@ -72,6 +74,7 @@ export function createPools(databaseUrl: string, logger: Logger): Pools {
       .on('error', () => undefined);
   return {
     requests: createPool(10),
+    emergencies: createPool(8, REALTIME_SETTINGS),
     realtime: createPool(4, REALTIME_SETTINGS),
     background: createPool(4),
   };

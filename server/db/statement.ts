@@ -14,14 +14,18 @@ export interface PreparableQuery<Result> {
   prepare: (name: string) => PreparedQuery<Result>;
 }
 
-const placeholders = new Proxy(
-  {},
-  {get: (_target, name: string) => sql`${sql.placeholder(name)}`},
-);
+function createPlaceholders<Values extends object>(
+  values: Values,
+): Placeholders<Values> {
+  return Object.fromEntries(
+    Object.keys(values).map(name => [name, sql`${sql.placeholder(name)}`]),
+  ) as Placeholders<Values>;
+}
 
 /**
  * Defines a query that Drizzle builds, and PostgreSQL parses, once per
- * connection. Values reach the driver as they are, without a column's encoder.
+ * connection, so `Values` can have no optional key. Values reach the driver as
+ * they are, without a column's encoder.
  */
 export function defineStatement<Values extends object, Result>(
   name: string,
@@ -34,7 +38,7 @@ export function defineStatement<Values extends object, Result>(
   return (db, values) => {
     const query =
       queries.get(db) ??
-      buildQuery(db, placeholders as Placeholders<Values>).prepare(name);
+      buildQuery(db, createPlaceholders(values)).prepare(name);
     queries.set(db, query);
     return query.execute(values as Record<string, unknown>);
   };

@@ -5,7 +5,12 @@ import type {ServerContext} from '../context';
 import {ApiError} from '../http/apiError';
 import type {Change} from '../realtime/changes';
 import {RESTRICTED_ROLE, USER_ID_SETTING} from './policies';
-import {withTransaction, type Connection, type Pools} from './pool';
+import {
+  withConnection,
+  withTransaction,
+  type Connection,
+  type PoolName,
+} from './pool';
 import {sessions} from './schema';
 import {defineStatement, type Placeholders} from './statement';
 
@@ -43,7 +48,7 @@ interface CallerContext {
 export async function runAsOwner<Result>(
   context: ServerContext,
   run: (tx: Transaction) => Promise<Result>,
-  poolName: keyof Pools = 'requests',
+  poolName: PoolName = 'requests',
 ): Promise<Result> {
   const nowMs = context.clock.getTime();
   const changes: Change[] = [];
@@ -67,12 +72,8 @@ export async function runAsOwner<Result>(
   return result;
 }
 
-/**
- * Switches to the restricted role and sets the user id, if the session is
- * valid.
- */
-const enterSession = defineStatement(
-  'enter_session',
+const setSessionUser = defineStatement(
+  'set_session_user',
   (db, {sessionId, now}: Placeholders<{sessionId: string; now: IsoTime}>) =>
     db
       .select({
@@ -82,6 +83,23 @@ const enterSession = defineStatement(
       .from(sessions)
       .where(and(eq(sessions.id, sessionId), gt(sessions.expiresAt, now))),
 );
+
+/**
+ * Switches to the restricted role and the caller's user id until the current
+ * transaction ends. Throws `unauthenticated` if the login session has ended.
+ */
+async function enterSession(
+  db: Connection,
+  {context, caller}: CallerContext,
+): Promise<void> {
+  const [session] = await setSessionUser(db, {
+    sessionId: caller.sessionId,
+    now: toIsoTime(context.clock.getTime()),
+  });
+  if (!session) {
+    throw new ApiError('unauthenticated', 'The login session has ended');
+  }
+}
 
 async function suspendRestrictedRole<Result>(
   tx: Transaction,
@@ -101,24 +119,22 @@ async function suspendRestrictedRole<Result>(
 export function runAsUser<Result>(
   {context, caller}: CallerContext,
   run: (tx: UserTransaction) => Promise<Result>,
+  poolName?: PoolName,
 ): Promise<Result> {
-  return runAsOwner(context, async tx => {
-    const [session] = await enterSession(tx.db, {
-      sessionId: caller.sessionId,
-      now: tx.now,
-    });
-    if (!session) {
-      throw new ApiError('unauthenticated', 'The login session has ended');
-    }
+  const runRestricted = async (tx: Transaction): Promise<Result> => {
+    await enterSession(tx.db, {context, caller});
     return run({
       ...tx,
       caller,
       withOwnerRights: runNested => suspendRestrictedRole(tx, runNested),
     });
-  });
+  };
+  return runAsOwner(context, runRestricted, poolName);
 }
 
 /** Throws `unauthenticated` unless the login session of `caller` is valid. */
-export function assertSession(callerContext: CallerContext): Promise<void> {
-  return runAsUser(callerContext, () => Promise.resolve());
+export function assertSession({context, caller}: CallerContext): Promise<void> {
+  return withConnection(context.pools.requests, db =>
+    enterSession(db, {context, caller}),
+  );
 }

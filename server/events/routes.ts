@@ -22,6 +22,10 @@ export const eventRoutes: UserRoute[] = [
     access: 'wearer',
     isUrgent: containsEmergency,
     handle: request =>
-      uploadEvents(request, parseInput(eventBatchSchema, request.body)),
+      uploadEvents(
+        request,
+        parseInput(eventBatchSchema, request.body),
+        containsEmergency(request.body) ? 'emergencies' : 'requests',
+      ),
   },
 ];

@@ -10,14 +10,16 @@ import {
 } from '../../domain/timeConversion';
 import {processBatch} from '../../domain/uploadBatch';
 import {cancelAlert} from '../alerts/actions';
-import {handleEarlyDeadline, isAlertEvent, openAlerts} from '../alerts/open';
+import {handleEarlyDeadline, isAlertEvent, openAlert} from '../alerts/open';
 import {applyAlertAction} from '../alerts/service';
 import {getIds} from '../collections';
-import {eventPositions, events} from '../db/schema';
-import {isAnyOf} from '../db/statement';
+import type {PoolName} from '../db/pool';
+import {events} from '../db/schema';
+import {defineStatement, isAnyOf, type Placeholders} from '../db/statement';
 import {runAsUser, type UserTransaction} from '../db/transaction';
 import {findFixNear} from '../fixes/service';
 import type {UserRequest} from '../http/route';
+import {saveEventPosition} from './queries';
 
 function convertEvent(
   event: EventInput,
@@ -41,26 +43,27 @@ async function findEventPosition(
   return needsFallback ? findFixNear(tx, occurredAt) : position;
 }
 
-async function insertPositions(
+/** Stores what belongs to an event whose row was just inserted. */
+async function completeEvent(
   tx: UserTransaction,
-  newEvents: EventInput[],
+  event: EventInput,
 ): Promise<void> {
-  const rows: (typeof eventPositions.$inferInsert)[] = [];
-  for (const event of newEvents) {
-    const position = await findEventPosition(tx, event);
-    if (position) {
-      rows.push({
-        eventId: event.id,
-        wearerId: tx.caller.userId,
-        position,
-        occurredAt: event.occurredAt,
-      });
-    }
+  const position = await findEventPosition(tx, event);
+  if (position) {
+    await saveEventPosition(tx, event, position);
   }
-  if (rows.length > 0) {
-    await tx.db.insert(eventPositions).values(rows);
+  if (isAlertEvent(event)) {
+    await openAlert(tx, event);
+  } else {
+    tx.publish({topic: 'event:created', id: event.id});
   }
 }
+
+const insertEvent = defineStatement(
+  'insert_event',
+  (db, row: Placeholders<Omit<typeof events.$inferSelect, 'sequenceNumber'>>) =>
+    db.insert(events).values(row).onConflictDoNothing(),
+);
 
 /**
  * Stores each event whose id is new, with its position and alert, and returns
@@ -71,28 +74,14 @@ async function insertNewEvents(
   batch: EventInput[],
 ): Promise<EventInput[]> {
   const wearerId = tx.caller.userId;
-  const insertedRows = await tx.db
-    .insert(events)
-    .values(
-      batch.map(({id, type, severity, detail, occurredAt}) => ({
-        id,
-        wearerId,
-        type,
-        severity,
-        detail,
-        createdAt: occurredAt,
-      })),
-    )
-    .onConflictDoNothing()
-    .returning({id: events.id});
-  const insertedIds = new Set(getIds(insertedRows));
-  const newEvents = batch.filter(({id}) => insertedIds.has(id));
-  await insertPositions(tx, newEvents);
-  await openAlerts(tx, newEvents.filter(isAlertEvent));
+  const results = await Promise.all(
+    batch.map(({id, type, severity, detail = '', occurredAt: createdAt}) =>
+      insertEvent(tx.db, {id, wearerId, type, severity, detail, createdAt}),
+    ),
+  );
+  const newEvents = batch.filter((_, index) => results[index]?.rowCount);
   for (const event of newEvents) {
-    if (!isAlertEvent(event)) {
-      tx.publish({topic: 'event:created', id: event.id});
-    }
+    await completeEvent(tx, event);
   }
   return newEvents;
 }
@@ -132,9 +121,10 @@ async function reconcileDuplicates(
 export async function uploadEvents(
   request: UserRequest,
   upload: {events: unknown[]; clientSentAt: IsoTime},
+  poolName: PoolName,
 ): Promise<BatchResult> {
   let newEvents: EventInput[] = [];
-  const batchResult = await runAsUser(request, tx =>
+  const storeBatch = (tx: UserTransaction): Promise<BatchResult> =>
     processBatch<EventInput>(eventInputSchema, upload.events, async inputs => {
       const converter = createTimeConverter(upload.clientSentAt, tx.nowMs);
       const batch = inputs.map(input => convertEvent(input, converter));
@@ -151,8 +141,8 @@ export async function uploadEvents(
           message: 'id belongs to a different event',
         })),
       ];
-    }),
-  );
+    });
+  const batchResult = await runAsUser(request, storeBatch, poolName);
   await Promise.all(
     newEvents
       .filter(isAlertEvent)

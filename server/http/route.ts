@@ -1,6 +1,6 @@
 import {idParamsSchema} from '../../domain/schemas/query';
 import type {Role} from '../../domain/user';
-import type {AlertSender} from '../alerts/send';
+import type {BatchedAction} from '../alerts/batchedAction';
 import type {Caller, TokenCodec} from '../auth/tokens';
 import type {ServerContext} from '../context';
 import {runAsUser, type UserTransaction} from '../db/transaction';
@@ -11,7 +11,8 @@ import {parseInput} from './apiError';
 export interface ApiContext extends ServerContext {
   tokens: TokenCodec;
   quotas: Quotas;
-  sendAlert: AlertSender;
+  sendAlert: BatchedAction;
+  saveReceipt: BatchedAction;
   alertScheduler: Job;
 }
 

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {eq, getTableColumns} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {toIsoTime, type IsoTime} from '../../domain/time';
 import {
   createTimeConverter,
@@ -32,18 +32,11 @@ const lockVest = defineStatement(
 
 const upsertVest = defineStatement(
   'upsert_vest',
-  (db, values: Placeholders<VestRow>) => {
-    const columnNames = Object.keys(
-      getTableColumns(vests),
-    ) as (keyof VestRow)[];
-    const row = Object.fromEntries(
-      columnNames.map(name => [name, values[name]]),
-    ) as typeof values;
-    return db
+  (db, row: Placeholders<VestRow>) =>
+    db
       .insert(vests)
       .values(row)
-      .onConflictDoUpdate({target: vests.wearerId, set: row});
-  },
+      .onConflictDoUpdate({target: vests.wearerId, set: row}),
 );
 
 /** A reported outage lasts until the vest is disarmed or seen again. */
