@@ -19,7 +19,11 @@ import {
   createTextSchema,
   limitLength,
 } from './primitives';
-import {normalizeIdentifier, removeSeparators} from './typedInput';
+import {
+  createVisibleTextSchema,
+  normalizeCode,
+  normalizeIdentifier,
+} from './typedInput';
 
 /** RFC 5321's limit on a path, without its angle brackets. */
 const MAX_EMAIL_LENGTH = 254;
@@ -37,8 +41,15 @@ function isTimeZone(timeZone: string | undefined): boolean {
   }
 }
 
+/** Smart punctuation replaces the apostrophe of a name such as O'Neil. */
+function normalizeEmail(text: string): string {
+  return normalizeIdentifier(text)
+    .toLowerCase()
+    .replace(/\u2019/g, "'");
+}
+
 const emailSchema = limitLength(
-  createStringSchema(text => normalizeIdentifier(text).toLowerCase()),
+  createStringSchema(normalizeEmail),
   MAX_EMAIL_LENGTH,
 )
   .required('required')
@@ -57,14 +68,14 @@ const newPasswordSchema = passwordSchema.test({
     !password || countCharacters(password) >= MIN_PASSWORD_LENGTH,
 });
 
-const verificationCodeSchema = createStringSchema(removeSeparators)
+const verificationCodeSchema = createStringSchema(normalizeCode)
   .required('required')
   .matches(new RegExp(`^\\d{${VERIFICATION_CODE_LENGTH}}$`), {
     message: 'verification_code_format',
     excludeEmptyString: true,
   });
 
-const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH);
+const displayNameSchema = createVisibleTextSchema(MAX_DISPLAY_NAME_LENGTH);
 
 const localeFields = {
   language: createEnumSchema(LANGUAGES),
@@ -96,7 +107,7 @@ export const userUpdateSchema = createObjectSchema({
   locationSharing: booleanSchema,
   muteFaults: booleanSchema,
   muteLowBattery: booleanSchema,
-  emergencyNote: allowEmpty(createTextSchema(MAX_EMERGENCY_NOTE_LENGTH)),
+  emergencyNote: allowEmpty(createVisibleTextSchema(MAX_EMERGENCY_NOTE_LENGTH)),
   ...localeFields,
 });
 export type UserUpdate = InferType<typeof userUpdateSchema>;

@@ -6,11 +6,11 @@ import {
   createObjectSchema,
   createStringSchema,
 } from './primitives';
-import {removeSeparators} from './typedInput';
+import {normalizeCode} from './typedInput';
 
 /** The alphabet has no 0 or 1, so each is read as the letter it resembles. */
 function normalizeWearerCode(text: string): string {
-  return removeSeparators(text)
+  return normalizeCode(text)
     .toUpperCase()
     .replace(/0/g, 'O')
     .replace(/1/g, 'I');

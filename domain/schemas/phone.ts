@@ -3,7 +3,7 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
 import {allowEmpty, createStringSchema} from './primitives';
-import {normalizeIdentifier} from './typedInput';
+import {normalizeDigits} from './typedInput';
 
 function parsePhone(text: string, region = ''): string | undefined {
   const phoneNumber = parsePhoneNumberFromString(text, {
@@ -21,10 +21,7 @@ function parsePhone(text: string, region = ''): string | undefined {
  * code. Text that cannot be parsed is returned for `phoneSchema` to reject.
  */
 export function normalizePhone(text: string, region?: string): string {
-  const candidate = normalizeIdentifier(text).replace(
-    /^(\(?)\s*(?:\+|00)/,
-    '+$1',
-  );
+  const candidate = normalizeDigits(text).replace(/^(\(?)\s*(?:\+|00)/, '+$1');
   return parsePhone(candidate, region) ?? candidate;
 }
 

@@ -33,6 +33,7 @@ describe('input as people type it', () => {
     'KOIM\u00a04XP2',
     '\u200eKOIM4XP2',
     'ＫＯＩＭ４ＸＰ２',
+    'KOIM\u061c٤XP٢',
   ])('reads the wearer code %j', code => {
     expect(validateInput(linkSchemas.linkRequestSchema, {code}).value).toEqual({
       code: 'KOIM4XP2',
@@ -42,9 +43,12 @@ describe('input as people type it', () => {
   test.each([
     ['email', ' Odile@Example.ORG ', 'odile@example.org'],
     ['email', 'jürgen@müller.de', 'jürgen@müller.de'],
-    ['password', ' eight ch ', ' eight ch '],
+    ['email', 'o’neil@example.org', "o'neil@example.org"],
+    ['password', ' Ｐａss 8 ', ' Ｐａss 8 '],
     ['displayName', '  山田 花子 ', '山田 花子'],
     ['displayName', '😀'.repeat(60), '😀'.repeat(60)],
+    ['displayName', 'علی\u200cرضا', 'علی\u200cرضا'],
+    ['phone', '٠٠٣٣٦١٢٣٤٥٦٧٨', '+33612345678'],
     ['phone', '+33 6 12 34 56 78', '+33612345678'],
     ['phone', '0033 6.12.34.56.78', '+33612345678'],
     ['phone', '+33 (0)6 12 34 56 78', '+33612345678'],
@@ -75,9 +79,81 @@ describe('input as people type it', () => {
     });
   });
 
+  test.each([
+    '019 385',
+    '０１９３８５',
+    '٠١٩٣٨٥',
+    '۰۱۹۳۸۵',
+    '०१९३८५',
+    '๐๑๙๓๘๕',
+  ])('reads the verification code %j', code => {
+    expect(
+      validateInput(accountSchemas.emailConfirmationSchema, {code}).value,
+    ).toEqual({code: '019385'});
+  });
+
+  test.each(['\u200b', ' \u202e\ufe0f ', '\u3164', '\u2800', '\u0007'])(
+    'reads invisible text as empty, case %#',
+    text => {
+      expect(validateSignUp({displayName: text}).fields).toEqual({
+        displayName: 'required',
+      });
+      expect(
+        validateInput(accountSchemas.userUpdateSchema, {emergencyNote: text})
+          .value,
+      ).toEqual({emergencyNote: null});
+      expect(
+        validateInput(ticketSchemas.ticketInputSchema, {
+          subject: text,
+          message: text,
+        }).fields,
+      ).toEqual({subject: 'required', message: 'required'});
+    },
+  );
+
   test('reads a national phone number with the region of the device', () => {
     expect(normalizePhone('06 12 34 56 78', 'FR')).toBe('+33612345678');
   });
+});
+
+test.each([
+  ['displayName', 60, accountSchemas.signUpSchema],
+  ['password', 128, accountSchemas.signUpSchema],
+  ['emergencyNote', 500, accountSchemas.userUpdateSchema],
+  ['subject', 120, ticketSchemas.ticketInputSchema],
+  ['message', 2000, ticketSchemas.ticketInputSchema],
+])('limits %s to %i characters', (field, maxLength, schema) => {
+  const getErrorCode = length =>
+    validateInput(schema, {[field]: 'é'.repeat(length)}).fields?.[field];
+  expect([maxLength, maxLength + 1].map(getErrorCode)).toEqual([
+    undefined,
+    'too_long',
+  ]);
+});
+
+test.each([
+  ['events', 100, uploadSchemas.eventBatchSchema],
+  ['fixes', 500, uploadSchemas.fixBatchSchema],
+])('limits a batch of %s to %i items', (field, maxItemCount, schema) => {
+  const getErrorCode = itemCount =>
+    validateInput(schema, {[field]: Array(itemCount).fill({})}).fields[field];
+  expect([maxItemCount, maxItemCount + 1].map(getErrorCode)).toEqual([
+    undefined,
+    'too_many_items',
+  ]);
+});
+
+test('accepts null for the optional fields of a ticket', () => {
+  const ticket = {
+    subject: 'Strap',
+    message: 'It slips.',
+    vestSerial: null,
+    platform: null,
+    appVersion: null,
+  };
+  expect(validateInput(ticketSchemas.ticketInputSchema, ticket).value).toEqual(
+    ticket,
+  );
 });
 
 describe('events', () => {
