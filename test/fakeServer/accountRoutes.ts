@@ -54,6 +54,7 @@ export const publicRoutes = {
       ? {token: issueToken(database, user.profile), user: user.profile}
       : throwApiError('invalid_credentials');
   },
+  'POST /auth/reset-code': () => ({delivery: 'operator'}),
 };
 
 export const accountRoutes = {

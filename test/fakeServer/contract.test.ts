@@ -53,6 +53,16 @@ describe.each([
     return results[0];
   }
 
+  function connectSocket({token}, onEvent) {
+    return new Promise(resolve => {
+      const socket = server.network.openSocket({
+        getToken: () => token,
+        onConnectionChange: () => resolve(socket),
+        onEvent,
+      });
+    });
+  }
+
   beforeAll(async () => {
     server = await startServer(clock);
   });
@@ -62,13 +72,9 @@ describe.each([
     });
     guardian = await createAccount(server.network, 'guardian');
     guardianEvents = [];
-    await new Promise(onConnectionChange => {
-      guardianSocket = server.network.openSocket({
-        getToken: () => guardian.token,
-        onConnectionChange,
-        onEvent: event => guardianEvents.push(event),
-      });
-    });
+    guardianSocket = await connectSocket(guardian, event =>
+      guardianEvents.push(event),
+    );
   });
   afterEach(() => guardianSocket.closeSocket());
   afterAll(() => server.close?.());
@@ -132,6 +138,12 @@ describe.each([
     await waitUntil(() => expect(guardianSocket.isConnected()).toBe(false));
   });
 
+  test('refers a password reset to the operator', async () => {
+    expect(await wearer.callApi('POST /auth/reset-code', wearer.login)).toEqual(
+      {delivery: 'operator'},
+    );
+  });
+
   test('takes a link from request to removal', async () => {
     const voidedCode = await wearer.callApi('GET /codes/current');
     const code = await wearer.callApi('POST /codes/regenerate');
@@ -178,6 +190,21 @@ describe.each([
     expect(
       await getErrorCode(guardian.callApi(route, {status: 'removed'})),
     ).toBe('not_found');
+  });
+
+  test("tells the wearer when a guardian's socket closes", async () => {
+    await linkAccounts(wearer, guardian);
+    const onEvent = jest.fn();
+    const wearerSocket = await connectSocket(wearer, onEvent);
+
+    guardianSocket.closeSocket();
+
+    await waitUntil(() =>
+      expect(onEvent).toHaveBeenCalledWith({
+        name: 'link:update',
+        payload: expect.objectContaining({reachability: 'none'}),
+      }),
+    ).finally(wearerSocket.closeSocket);
   });
 
   test("shows a guardian the wearer's vest and newest fix", async () => {

@@ -135,6 +135,20 @@ export class FakeDatabase {
       .forEach(socket => socket.deliverEvent({name, payload}));
   }
 
+  /** Also tells the wearers whom the socket's user follows of the new `reachability`. */
+  setSocketConnected(socket, isConnected) {
+    this.sockets[isConnected ? 'add' : 'delete'](socket);
+    this.listActiveLinks(socket.userId)
+      .filter(link => link.guardianId === socket.userId)
+      .forEach(link =>
+        this.emitEvent(
+          link.wearerId,
+          'link:update',
+          this.serializeLink(link, link.wearerId),
+        ),
+      );
+  }
+
   emitVestUpdate(wearerId) {
     for (const link of this.listActiveLinks(wearerId)) {
       const {status, vest} = this.serializeWearer(link);

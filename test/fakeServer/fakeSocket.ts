@@ -12,7 +12,7 @@ export function openFakeSocket(
       queueMicrotask(() => isClosed || onEvent(JSON.parse(json)));
     },
     dropConnection: () => {
-      database.sockets.delete(socket);
+      database.setSocketConnected(socket, false);
       queueMicrotask(() => isClosed || onConnectionChange());
     },
   };
@@ -20,7 +20,7 @@ export function openFakeSocket(
   function connectSocket() {
     const session = database.sessions.get(decodeJwt(getToken()).sid);
     if (session && !isClosed && !database.sockets.has(socket)) {
-      database.sockets.add(Object.assign(socket, session));
+      database.setSocketConnected(Object.assign(socket, session), true);
       onConnectionChange();
     }
   }
@@ -31,7 +31,7 @@ export function openFakeSocket(
     resumeConnecting: () => queueMicrotask(connectSocket),
     closeSocket: () => {
       isClosed = true;
-      database.sockets.delete(socket);
+      database.setSocketConnected(socket, false);
     },
   };
 }

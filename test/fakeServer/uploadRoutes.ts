@@ -11,7 +11,7 @@ import {
 import {createTimeConverter} from '../../domain/timeConversion';
 import {processBatch} from '../../domain/uploadBatch';
 import {openAlert} from './alertRoutes';
-import {parseInput, throwApiError} from './database';
+import {parseInput} from './database';
 
 const toServerTime = ({database, body}, phoneTime) =>
   createTimeConverter(body.clientSentAt, database.clock.getTime()).convertTime(
