@@ -70,6 +70,23 @@ test("merges a guardian's wearers under each link's permission, and filters by w
   expect(await listPages(wearer, {wearerId: privateWearer.id})).toEqual([[]]);
 });
 
+test('pages through more wearers than a page has rows', async () => {
+  const permissions = {canSeeActivity: true};
+  const {guardian} = await createTestNetwork(server, permissions);
+  const idsByAge = [];
+  for (const ages of [[0, 1, 2, 9], [3, 8], [4], [5, 6], [7]]) {
+    const wearer = await createTestWearer(server);
+    await linkTestUsers(wearer, guardian, permissions);
+    for (const ageMs of ages) {
+      idsByAge[ageMs] = await wearer.uploadEvent({type: 'armed', ageMs});
+    }
+  }
+
+  for (const limit of [1, 2, 4]) {
+    expect((await listPages(guardian, {limit})).flat()).toEqual(idsByAge);
+  }
+});
+
 test('names an invalid cursor', async () => {
   const wearer = await createTestWearer(server);
 

@@ -46,34 +46,50 @@ function encodeCursor({createdAt, sequenceNumber}: SortKey): string {
   return `${Date.parse(createdAt)}_${sequenceNumber}`;
 }
 
-/**
- * Reads at most one page from each index range, so the cost does not grow with
- * the history.
- */
-function buildPageIdQuery({
-  wearerIds,
-  types,
-  createdAt,
-  sequenceNumber,
-  rowCount,
-}: Placeholders<PageValues>): SQL {
-  const newestFirst = sql`order by created_at desc, sequence_number desc limit ${rowCount}`;
+const NEWEST_FIRST = sql`order by created_at desc, sequence_number desc`;
+
+/** One page from the first `rowsPerRange` events of each range, back to `since`. */
+function buildMergeQuery(
+  {
+    wearerIds,
+    types,
+    createdAt,
+    sequenceNumber,
+    rowCount,
+  }: Placeholders<PageValues>,
+  rowsPerRange: SQL,
+  since: SQL,
+): SQL {
   const selectRange = (typeCondition: SQL): SQL => sql`(
     select id, created_at, sequence_number from events
     where wearer_id = ranges.wearer_id and ${typeCondition}
       and (created_at, sequence_number) < (${createdAt}, ${sequenceNumber})
-    ${newestFirst}
+      and created_at >= ${since}
+    ${NEWEST_FIRST} limit ${rowsPerRange}
   )`;
-  return sql`array(
-    select id
+  return sql`
+    select id, created_at
     from unnest(${wearerIds}::uuid[], ${types}::text[]) as ranges (wearer_id, type),
       lateral (
         ${selectRange(sql`ranges.type is null`)}
         union all
         ${selectRange(sql`type = ranges.type`)}
       ) as candidates
-    ${newestFirst}
+    ${NEWEST_FIRST} limit ${rowCount}`;
+}
+
+/**
+ * Reads at most one page from each index range, so the cost does not grow with
+ * the history. If the ranges' newest events fill a page, it reads none older.
+ */
+function buildPageIdQuery(values: Placeholders<PageValues>): SQL {
+  const {rowCount} = values;
+  const newestEvents = buildMergeQuery(values, sql`1`, sql`'-infinity'`);
+  const since = sql`(
+    select case when count(*) = ${rowCount} then min(created_at) else '-infinity' end
+    from (${newestEvents}) as newest_events
   )`;
+  return sql`array(select id from (${buildMergeQuery(values, rowCount, since)}) as page)`;
 }
 
 const selectHistoryPage = defineStatement(
