@@ -1,4 +1,5 @@
 import {createHmac} from 'node:crypto';
+import {request} from 'undici';
 import type {Clock} from '../../domain/clock';
 import {SECOND_MS, toIsoTime} from '../../domain/time';
 import type {Channel} from './channel';
@@ -19,20 +20,19 @@ export function createRelayChannel(
         recipient: {id, phone, language, timeZone, pushTokens},
       });
       const signature = createHmac('sha256', secret).update(body).digest('hex');
-      const response = await fetch(url, {
+      // This follows no redirect, which could lead to another host or drop TLS.
+      const response = await request(url, {
         method: 'POST',
         headers: {
           'Content-Type': 'application/json',
           'X-Vestline-Signature': `sha256=${signature}`,
         },
         body,
-        // A redirect could send the body to another host, or without TLS.
-        redirect: 'manual',
         signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
-      await response.body?.cancel();
-      if (!response.ok) {
-        const responseCode = response.status;
+      await response.body.dump();
+      const responseCode = response.statusCode;
+      if (responseCode >= 300) {
         throw Object.assign(
           new Error(`PUSH_RELAY_URL answered with status ${responseCode}`),
           {responseCode},

@@ -26,9 +26,7 @@ export async function sendAndReport(
       console.log(`${name}: ${channel ? 'sent' : 'not configured'}`);
       return true;
     } catch (error) {
-      // fetch reports the network error as the cause.
-      const {cause = error} = error as Error;
-      console.log(`${name}: failed (${toSingleLine(String(cause))})`);
+      console.log(`${name}: failed (${toSingleLine(String(error))})`);
       return false;
     }
   });

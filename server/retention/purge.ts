@@ -20,8 +20,10 @@ export function getRetentionCutoff(nowMs: number): IsoTime {
   return toIsoTime(nowMs - POSITION_RETENTION_MS);
 }
 
-/** Pairs each time column with the value below which its row has expired. */
-function listExpiryLimits(nowMs: number): [PgColumn, IsoTime | number][] {
+/** A time column, and the value below which its row has expired. */
+type ExpiryLimit = [column: PgColumn, limit: IsoTime | number];
+
+function listExpiryLimits(nowMs: number): ExpiryLimit[] {
   const cutoff = getRetentionCutoff(nowMs);
   return [
     [latestFixes.recordedAt, cutoff],
@@ -35,25 +37,30 @@ function listExpiryLimits(nowMs: number): [PgColumn, IsoTime | number][] {
   ];
 }
 
+/**
+ * A run deletes one batch per table. While rows remain, further runs follow at
+ * once and skip the finished tables, some of which need a full scan.
+ */
 export function createPurgeJob(resources: Resources): Job {
+  const {clock, pools} = resources;
+  const unfinishedLimits: ExpiryLimit[] = [];
   return createJob(resources, {
     name: 'purge',
     intervalMs: MINUTE_MS,
     run: async () => {
-      const nowMs = resources.clock.getTime();
-      let nextRunAt: IsoTime | null = null;
-      for (const [column, limit] of listExpiryLimits(nowMs)) {
+      const nowMs = clock.getTime();
+      const limits =
+        unfinishedLimits.length > 0
+          ? unfinishedLimits.splice(0)
+          : listExpiryLimits(nowMs);
+      for (const [column, limit] of limits) {
         if (
-          await deleteBatch(
-            resources.pools.background,
-            column.table,
-            lt(column, limit),
-          )
+          await deleteBatch(pools.background, column.table, lt(column, limit))
         ) {
-          nextRunAt = toIsoTime(nowMs);
+          unfinishedLimits.push([column, limit]);
         }
       }
-      return nextRunAt;
+      return unfinishedLimits.length > 0 ? toIsoTime(nowMs) : null;
     },
   });
 }

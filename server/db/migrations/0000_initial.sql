@@ -249,7 +249,8 @@ CREATE INDEX "events_wearer_type_time" ON "events" USING btree ("wearer_id","typ
 CREATE INDEX "fixes_wearer_time" ON "fixes" USING btree ("wearer_id","recorded_at","id");--> statement-breakpoint
 CREATE INDEX "fixes_time" ON "fixes" USING btree ("recorded_at");--> statement-breakpoint
 CREATE INDEX "links_guardian" ON "links" USING btree ("guardian_id");--> statement-breakpoint
-CREATE INDEX "outbox_due" ON "outbox" USING btree ("channel","due_at");--> statement-breakpoint
+CREATE INDEX "outbox_due" ON "outbox" USING btree ("channel","attempt_count","due_at");--> statement-breakpoint
+CREATE INDEX "outbox_link" ON "outbox" USING btree ("link_id");--> statement-breakpoint
 CREATE INDEX "tickets_user" ON "tickets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "vests_due" ON "vests" USING btree ("due_at");--> statement-breakpoint
 CREATE POLICY "own_rows" ON "accounts" AS PERMISSIVE FOR ALL TO "vestline_app" USING (user_id = (select nullif(current_setting('vestline.user_id', true), '')::uuid));--> statement-breakpoint

@@ -38,7 +38,8 @@ export const outbox = pgTable(
       table.channel,
       table.kind,
     ),
-    index('outbox_due').on(table.channel, table.dueAt),
+    index('outbox_due').on(table.channel, table.attemptCount, table.dueAt),
+    index('outbox_link').on(table.linkId),
   ],
 ).enableRLS();
 
