@@ -36,7 +36,10 @@ export function parseInput<Schema extends AnySchema>(
 ): InferType<Schema> {
   const result = validateInput(schema, input);
   if (!result.isValid) {
-    throw new ApiError('invalid_input', result.message, {
+    // Express leaves a body of any other type undefined.
+    const hint =
+      input === undefined ? ', with Content-Type: application/json' : '';
+    throw new ApiError('invalid_input', result.message + hint, {
       fields: result.fields,
     });
   }

@@ -145,3 +145,16 @@ test.each([
 
   expect(status).toBe(400);
 });
+
+test('names the Content-Type that a body needs', async () => {
+  const {body} = await clients.public.sendRequest(
+    'POST',
+    '/auth/login',
+    {},
+    {'Content-Type': 'text/plain'},
+  );
+
+  expect(body.error.message).toBe(
+    'body is required, with Content-Type: application/json',
+  );
+});
