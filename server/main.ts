@@ -28,7 +28,7 @@ try {
   );
   logger.info({host: settings.host, port: server.port}, 'Server listening');
   await stopSignal;
-  await server.stop();
+  await server.stopServer();
   logger.info('Server stopped');
   // A connection to an unresponsive mail server or phone can still be open.
   process.exit(0);

@@ -39,7 +39,7 @@ interface RunningServer {
   /** Runs each recurring job once at the clock's current time. */
   runDueJobs: () => Promise<void>;
   /** Finishes the requests in progress, then releases every resource. */
-  stop: () => Promise<void>;
+  stopServer: () => Promise<void>;
 }
 
 async function createApiContext(
@@ -61,9 +61,9 @@ function createJobs(context: ApiContext): Job[] {
   const sessionCheck = createSessionCheck(context);
   const {recoveryJob, syncRequester} = context.broadcaster;
   const peerListener = createPeerListener(context, async () => {
-    await sessionCheck.runNow();
+    await sessionCheck.triggerRun();
     syncRequester.reportLoss();
-    await syncRequester.runNow();
+    await syncRequester.triggerRun();
   });
   return [
     peerListener,
@@ -93,20 +93,20 @@ export async function startServer({
   );
   authenticateSockets(context);
   context.io.attach(httpServer, {
-    allowRequest: (request, respond) =>
-      respond('tls_required', isTransportAllowed(request, transport)),
+    allowRequest: (request, sendDecision) =>
+      sendDecision('tls_required', isTransportAllowed(request, transport)),
   });
 
   async function runDueJobs(): Promise<void> {
     for (const job of jobs) {
-      await job.runNow();
+      await job.triggerRun();
     }
   }
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     // Closing the Socket.IO server closes `httpServer` too.
     await drainConnections(httpServer, context.io.close());
-    await Promise.all(jobs.map(job => job.stop()));
+    await Promise.all(jobs.map(job => job.stopJob()));
     await closePools(context.pools);
   }
 
@@ -114,8 +114,12 @@ export async function startServer({
     await runDueJobs();
     await once(httpServer.listen(port, host), 'listening');
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
-  return {port: (httpServer.address() as AddressInfo).port, runDueJobs, stop};
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    runDueJobs,
+    stopServer,
+  };
 }

@@ -34,7 +34,7 @@ async function redeemConfirmationCode(
     .update(users)
     .set({isEmailConfirmed: true})
     .where(eq(users.id, userId));
-  tx.publish({topic: 'guardian:reachability', id: userId});
+  tx.publishChange({topic: 'guardian:reachability', id: userId});
   return getUser(tx, userId);
 }
 

@@ -167,6 +167,6 @@ async function* generateJson(
 /** Streams one JSON object that holds all of the caller's data. */
 export async function exportAccount(request: UserRequest): Promise<Readable> {
   const summary = await runAsUser(request, readSummary);
-  await request.context.quotas.exports.consume(request.caller.userId);
+  await request.context.quotas.exports.countUse(request.caller.userId);
   return Readable.from(generateJson(request, summary));
 }

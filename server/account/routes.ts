@@ -19,13 +19,13 @@ export const accountRoutes: UserRoute[] = [
     method: 'get',
     path: '/me',
     access: 'user',
-    handle: handleAsUser(getOwnUser),
+    handleRequest: handleAsUser(getOwnUser),
   },
   {
     method: 'patch',
     path: '/me',
     access: 'user',
-    handle: handleAsUser((tx, {body}) =>
+    handleRequest: handleAsUser((tx, {body}) =>
       updateUser(tx, parseInput(userUpdateSchema, body)),
     ),
   },
@@ -33,7 +33,7 @@ export const accountRoutes: UserRoute[] = [
     method: 'delete',
     path: '/me',
     access: 'user',
-    handle: async request => {
+    handleRequest: async request => {
       await assertSession(request);
       await deleteAccount(request.context, request.caller.userId);
     },
@@ -42,7 +42,7 @@ export const accountRoutes: UserRoute[] = [
     method: 'put',
     path: '/me/push-token',
     access: 'user',
-    handle: handleAsUser((tx, {body}) =>
+    handleRequest: handleAsUser((tx, {body}) =>
       savePushToken(tx, parseInput(pushTokenSchema, body)),
     ),
   },
@@ -50,21 +50,26 @@ export const accountRoutes: UserRoute[] = [
     method: 'post',
     path: '/me/password',
     access: 'user',
-    handle: request =>
+    handleRequest: request =>
       changePassword(request, parseInput(passwordChangeSchema, request.body)),
   },
   {
     method: 'post',
     path: '/me/email-code',
     access: 'user',
-    handle: sendConfirmationCode,
+    handleRequest: sendConfirmationCode,
   },
   {
     method: 'post',
     path: '/me/confirm-email',
     access: 'user',
-    handle: request =>
+    handleRequest: request =>
       confirmEmail(request, parseInput(emailConfirmationSchema, request.body)),
   },
-  {method: 'get', path: '/me/export', access: 'user', handle: exportAccount},
+  {
+    method: 'get',
+    path: '/me/export',
+    access: 'user',
+    handleRequest: exportAccount,
+  },
 ];

@@ -44,10 +44,10 @@ async function updateProfile(
   const {userId, role} = tx.caller;
   await tx.db.update(users).set(profile).where(eq(users.id, userId));
   if (role === 'wearer') {
-    tx.publish({topic: 'wearer:update', id: userId});
+    tx.publishChange({topic: 'wearer:update', id: userId});
   } else {
     const openLinks = await selectOpenLinks(tx.db, {userId});
-    openLinks.forEach(({id}) => tx.publish({topic: 'link:update', id}));
+    openLinks.forEach(({id}) => tx.publishChange({topic: 'link:update', id}));
   }
 }
 

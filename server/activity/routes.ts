@@ -8,7 +8,7 @@ export const activityRoutes: UserRoute[] = [
     method: 'get',
     path: '/activity',
     access: 'user',
-    handle: handleAsUser((tx, {query}) =>
+    handleRequest: handleAsUser((tx, {query}) =>
       getActivity(tx, parseInput(activityQuerySchema, query).wearerId),
     ),
   },

@@ -43,7 +43,7 @@ export async function cancelAlert(
       .set({state: 'cancelled', dueAt: null})
       .where(eq(alerts.id, id));
     await tx.db.delete(eventPositions).where(eq(eventPositions.eventId, id));
-    tx.publish({topic: 'alert:update', id});
+    tx.publishChange({topic: 'alert:update', id});
   } else if (isAlertActive(alert)) {
     await resolveAlert(tx, alert, 'false_alarm');
   }
@@ -64,7 +64,7 @@ export async function updateAlertPosition(
       {alertId: id, wearerId: wearer.id},
     ]);
   }
-  tx.publish({topic: 'alert:update', id});
+  tx.publishChange({topic: 'alert:update', id});
 }
 
 async function saveAck(
@@ -97,6 +97,6 @@ export async function acknowledgeAlert(
   const {userId} = tx.caller;
   if (isAlertActive(alert) && !hasAckFrom(alert, userId)) {
     await tx.withOwnerRights(ownerTx => saveAck(ownerTx, alert, userId));
-    tx.publish({topic: 'alert:ack', id: alert.id});
+    tx.publishChange({topic: 'alert:ack', id: alert.id});
   }
 }

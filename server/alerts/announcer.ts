@@ -81,7 +81,7 @@ export function createAlertAnnouncer(resources: Resources): AlertAnnouncer {
     recoveryJob: createJob(resources, {
       name: 'announcementRecovery',
       intervalMs: SECOND_MS,
-      run: () => withConnection(pools.background, recoverAnnouncements),
+      runTask: () => withConnection(pools.background, recoverAnnouncements),
     }),
   };
 }

@@ -29,5 +29,5 @@ export async function publishActiveAlerts(
     .select({id: alerts.id})
     .from(alerts)
     .where(and(isAnyOf(alerts.wearerId, wearerIds), IS_ALERT_ACTIVE));
-  activeAlerts.forEach(({id}) => tx.publish({topic: 'alert:update', id}));
+  activeAlerts.forEach(({id}) => tx.publishChange({topic: 'alert:update', id}));
 }

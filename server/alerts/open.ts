@@ -78,6 +78,6 @@ export async function handleEarlyDeadline(
   if (remainingMs <= 0) {
     await context.sendAlert({alertId: event.id, caller});
   } else if (remainingMs < SCHEDULER_INTERVAL_MS) {
-    void context.alertScheduler.runNow();
+    void context.alertScheduler.triggerRun();
   }
 }

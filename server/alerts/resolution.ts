@@ -33,7 +33,7 @@ export async function markAlertsResolved(
     .returning({alertId: alerts.id, wearerId: alerts.wearerId});
   await enqueueNotifications(tx, 'alert_resolved', subjects);
   for (const {alertId, wearerId} of subjects) {
-    tx.publish({topic: 'alert:update', id: alertId});
-    tx.publish({topic: 'vest:update', id: wearerId});
+    tx.publishChange({topic: 'alert:update', id: alertId});
+    tx.publishChange({topic: 'vest:update', id: wearerId});
   }
 }

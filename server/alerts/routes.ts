@@ -21,7 +21,7 @@ import {
 /** `parseAction` validates the body before the alert is looked up. */
 function handleAction(
   parseAction: (body: unknown) => AlertAction,
-): UserRoute['handle'] {
+): UserRoute['handleRequest'] {
   return handleAsUser((tx, {params, body}) =>
     applyAlertAction(tx, parseId(params), parseAction(body)),
   );
@@ -32,20 +32,20 @@ export const alertRoutes: UserRoute[] = [
     method: 'post',
     path: '/alerts/:id/send',
     access: 'wearer',
-    handle: ({context, caller, params}) =>
+    handleRequest: ({context, caller, params}) =>
       context.sendAlert({alertId: parseId(params), caller}),
   },
   {
     method: 'post',
     path: '/alerts/:id/cancel',
     access: 'wearer',
-    handle: handleAction(() => cancelAlert),
+    handleRequest: handleAction(() => cancelAlert),
   },
   {
     method: 'put',
     path: '/alerts/:id/position',
     access: 'wearer',
-    handle: handleAction(body => {
+    handleRequest: handleAction(body => {
       const {position, clientSentAt} = parseInput(alertPositionSchema, body);
       return (tx, alert) => {
         const {convertPosition} = createTimeConverter(clientSentAt, tx.nowMs);
@@ -57,20 +57,20 @@ export const alertRoutes: UserRoute[] = [
     method: 'post',
     path: '/alerts/:id/receipt',
     access: 'guardian',
-    handle: ({context, caller, params}) =>
+    handleRequest: ({context, caller, params}) =>
       context.saveReceipt({alertId: parseId(params), caller}),
   },
   {
     method: 'post',
     path: '/alerts/:id/ack',
     access: 'guardian',
-    handle: handleAction(() => acknowledgeAlert),
+    handleRequest: handleAction(() => acknowledgeAlert),
   },
   {
     method: 'post',
     path: '/alerts/:id/resolve',
     access: 'user',
-    handle: handleAction(body => {
+    handleRequest: handleAction(body => {
       const {outcome} = parseInput(alertResolutionSchema, body);
       return (tx, alert) => resolveAlert(tx, alert, outcome);
     }),
@@ -79,12 +79,14 @@ export const alertRoutes: UserRoute[] = [
     method: 'get',
     path: '/alerts',
     access: 'user',
-    handle: handleAsUser(listOpenAlerts),
+    handleRequest: handleAsUser(listOpenAlerts),
   },
   {
     method: 'get',
     path: '/alerts/:id',
     access: 'user',
-    handle: handleAsUser((tx, {params}) => getAlert(tx, parseId(params))),
+    handleRequest: handleAsUser((tx, {params}) =>
+      getAlert(tx, parseId(params)),
+    ),
   },
 ];

@@ -113,7 +113,7 @@ const STEP_HANDLERS: Record<ScheduledStep, StepHandler> = {
       'alert_unanswered',
       unansweredAlerts.map(toSubject),
     );
-    ids.forEach(id => tx.publish({topic: 'alert:sent', id}));
+    ids.forEach(id => tx.publishChange({topic: 'alert:sent', id}));
   },
 
   remind: async (tx, dueAlerts) => {
@@ -131,7 +131,7 @@ const STEP_HANDLERS: Record<ScheduledStep, StepHandler> = {
       })
       .where(isAnyOf(alerts.id, ids));
     await enqueueNotifications(tx, 'alert_reminder', dueAlerts.map(toSubject));
-    ids.forEach(id => tx.publish({topic: 'alert:sent', id}));
+    ids.forEach(id => tx.publishChange({topic: 'alert:sent', id}));
   },
 
   endOverride: async (tx, dueAlerts) => {
@@ -140,7 +140,7 @@ const STEP_HANDLERS: Record<ScheduledStep, StepHandler> = {
       .update(alerts)
       .set({overridesLocation: false, dueAt: null})
       .where(isAnyOf(alerts.id, ids));
-    ids.forEach(id => tx.publish({topic: 'alert:update', id}));
+    ids.forEach(id => tx.publishChange({topic: 'alert:update', id}));
   },
 
   closeTest: (tx, dueAlerts) => markAlertsResolved(tx, getIds(dueAlerts)),
@@ -158,7 +158,7 @@ export function createAlertScheduler(context: ServerContext): Job {
   return createJob(context, {
     name: 'alertScheduler',
     intervalMs: SCHEDULER_INTERVAL_MS,
-    run: async () => {
+    runTask: async () => {
       const dueAt = await withConnection(
         context.pools.realtime,
         findNextDeadline,

@@ -47,7 +47,7 @@ export async function requestResetCode(
   if (!context.channels.email) {
     return {delivery: 'operator'};
   }
-  await context.quotas.emailsPerAddress.consume(address);
+  await context.quotas.emailsPerAddress.countUse(address);
   await consumeEmailQuota(context.quotas, purpose, email);
   // Not awaited: neither the response nor its timing may depend on the lookup.
   sendResetCode(context, email).catch((error: unknown) =>

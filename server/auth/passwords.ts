@@ -10,7 +10,7 @@ const MAX_QUEUED_HASH_COUNT = 500;
 const limitConcurrency = pLimit(2);
 
 async function queueHashing<Result>(
-  run: () => Promise<Result>,
+  computeHash: () => Promise<Result>,
 ): Promise<Result> {
   if (limitConcurrency.pendingCount >= MAX_QUEUED_HASH_COUNT) {
     throw new ApiError(
@@ -19,7 +19,7 @@ async function queueHashing<Result>(
       {retryAfterMs: 5 * SECOND_MS},
     );
   }
-  return limitConcurrency(run);
+  return limitConcurrency(computeHash);
 }
 
 /**

@@ -15,31 +15,35 @@ export const authRoutes: Route[] = [
     method: 'post',
     path: '/auth/signup',
     access: 'public',
-    handle: request => signUp(request, parseInput(signUpSchema, request.body)),
+    handleRequest: request =>
+      signUp(request, parseInput(signUpSchema, request.body)),
   },
   {
     method: 'post',
     path: '/auth/login',
     access: 'public',
-    handle: request => signIn(request, parseInput(signInSchema, request.body)),
+    handleRequest: request =>
+      signIn(request, parseInput(signInSchema, request.body)),
   },
   {
     method: 'post',
     path: '/auth/refresh',
     access: 'user',
-    handle: handleAsUser((tx, {context}) => renewSession(tx, context.tokens)),
+    handleRequest: handleAsUser((tx, {context}) =>
+      renewSession(tx, context.tokens),
+    ),
   },
   {
     method: 'post',
     path: '/auth/logout',
     access: 'user',
-    handle: handleAsUser(revokeOwnSession),
+    handleRequest: handleAsUser(revokeOwnSession),
   },
   {
     method: 'post',
     path: '/auth/reset-code',
     access: 'public',
-    handle: request =>
+    handleRequest: request =>
       requestResetCode(
         request,
         parseInput(resetCodeRequestSchema, request.body),
@@ -49,7 +53,7 @@ export const authRoutes: Route[] = [
     method: 'post',
     path: '/auth/reset-password',
     access: 'public',
-    handle: request =>
+    handleRequest: request =>
       resetPassword(request, parseInput(passwordResetSchema, request.body)),
   },
 ];

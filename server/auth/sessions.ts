@@ -61,7 +61,9 @@ async function revokeSessions(
     .delete(sessions)
     .where(condition)
     .returning({id: sessions.id});
-  revokedSessions.forEach(({id}) => tx.publish({topic: 'session:revoked', id}));
+  revokedSessions.forEach(({id}) =>
+    tx.publishChange({topic: 'session:revoked', id}),
+  );
 }
 
 export function revokeOwnSession(tx: UserTransaction): Promise<void> {

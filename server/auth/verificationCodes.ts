@@ -91,8 +91,8 @@ export async function consumeEmailQuota(
   purpose: CodePurpose,
   email: string,
 ): Promise<void> {
-  await quotas.hourlyEmailsPerRecipient.consume(`${purpose} ${email}`);
-  await quotas.dailyEmailsPerRecipient.consume(`${purpose} ${email}`);
+  await quotas.hourlyEmailsPerRecipient.countUse(`${purpose} ${email}`);
+  await quotas.dailyEmailsPerRecipient.countUse(`${purpose} ${email}`);
 }
 
 /**

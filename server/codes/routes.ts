@@ -6,12 +6,12 @@ export const codeRoutes: UserRoute[] = [
     method: 'get',
     path: '/codes/current',
     access: 'wearer',
-    handle: handleAsUser(getWearerCode),
+    handleRequest: handleAsUser(getWearerCode),
   },
   {
     method: 'post',
     path: '/codes/regenerate',
     access: 'wearer',
-    handle: handleAsUser(tx => replaceWearerCode(tx, tx.caller.userId)),
+    handleRequest: handleAsUser(tx => replaceWearerCode(tx, tx.caller.userId)),
   },
 ];

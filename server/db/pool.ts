@@ -88,13 +88,13 @@ const connections = new WeakMap<pg.PoolClient, Connection>();
 
 export async function withConnection<Result>(
   pool: pg.Pool,
-  run: (db: Connection) => Promise<Result>,
+  runQueries: (db: Connection) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect().catch(throwUnavailable);
   const db = connections.get(client) ?? createConnection(client);
   connections.set(client, db);
   try {
-    return await run(db);
+    return await runQueries(db);
   } finally {
     client.release();
   }
@@ -103,7 +103,7 @@ export async function withConnection<Result>(
 /** Opens a connection outside the pools, with no query timeout. */
 export async function withDedicatedConnection<Result>(
   databaseUrl: string,
-  run: (db: Connection) => Promise<Result>,
+  runQueries: (db: Connection) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client({
     connectionString: databaseUrl,
@@ -113,7 +113,7 @@ export async function withDedicatedConnection<Result>(
   client.on('error', () => undefined);
   await client.connect().catch(throwUnavailable);
   try {
-    return await run(createConnection(client));
+    return await runQueries(createConnection(client));
   } finally {
     await client.end();
   }
@@ -125,13 +125,13 @@ export async function withDedicatedConnection<Result>(
  */
 export function withTransaction<Result>(
   pool: pg.Pool,
-  run: (db: Connection) => Promise<Result>,
+  runQueries: (db: Connection) => Promise<Result>,
 ): Promise<Result> {
   return withConnection(pool, async db => {
     try {
       const [, result] = await Promise.all([
         db.execute('begin').execute(),
-        run(db),
+        runQueries(db),
       ]);
       await db.execute('commit');
       return result;

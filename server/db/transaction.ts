@@ -23,14 +23,14 @@ export interface Transaction {
   now: IsoTime;
   nowMs: number;
   /** Announces `change` to the sockets concerned, after the commit. */
-  publish: (change: Change) => void;
+  publishChange: (change: Change) => void;
   onCommit: (callback: CommitCallback) => void;
   /**
    * Bypasses row-level security, so the caller's access must already be
    * checked.
    */
   withOwnerRights: <Result>(
-    run: (tx: Transaction) => Promise<Result>,
+    runQueries: (tx: Transaction) => Promise<Result>,
   ) => Promise<Result>;
 }
 
@@ -47,7 +47,7 @@ interface CallerContext {
 /** Runs a transaction as the owner of the tables, whom no policy restricts. */
 export async function runAsOwner<Result>(
   context: ServerContext,
-  run: (tx: Transaction) => Promise<Result>,
+  runQueries: (tx: Transaction) => Promise<Result>,
   poolName: PoolName = 'requests',
 ): Promise<Result> {
   const nowMs = context.clock.getTime();
@@ -59,11 +59,11 @@ export async function runAsOwner<Result>(
       context,
       now: toIsoTime(nowMs),
       nowMs,
-      publish: change => changes.push(change),
+      publishChange: change => changes.push(change),
       onCommit: callback => commitCallbacks.push(callback),
       withOwnerRights: runNested => runNested(tx),
     };
-    return run(tx);
+    return runQueries(tx);
   });
   await Promise.all([
     ...commitCallbacks.map(async callback => callback()),
@@ -103,11 +103,11 @@ async function enterSession(
 
 async function suspendRestrictedRole<Result>(
   tx: Transaction,
-  run: (tx: Transaction) => Promise<Result>,
+  runQueries: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const [, result] = await Promise.all([
     tx.db.execute('set local role none').execute(),
-    run(tx),
+    runQueries(tx),
   ]);
   await tx.db.execute(`set local role ${RESTRICTED_ROLE}`);
   return result;
@@ -118,12 +118,12 @@ async function suspendRestrictedRole<Result>(
  */
 export function runAsUser<Result>(
   {context, caller}: CallerContext,
-  run: (tx: UserTransaction) => Promise<Result>,
+  runQueries: (tx: UserTransaction) => Promise<Result>,
   poolName?: PoolName,
 ): Promise<Result> {
   const runRestricted = async (tx: Transaction): Promise<Result> => {
     await enterSession(tx.db, {context, caller});
-    return run({
+    return runQueries({
       ...tx,
       caller,
       withOwnerRights: runNested => suspendRestrictedRole(tx, runNested),

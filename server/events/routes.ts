@@ -21,7 +21,7 @@ export const eventRoutes: UserRoute[] = [
     path: '/events',
     access: 'wearer',
     isUrgent: containsEmergency,
-    handle: request =>
+    handleRequest: request =>
       uploadEvents(
         request,
         parseInput(eventBatchSchema, request.body),

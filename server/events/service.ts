@@ -55,7 +55,7 @@ async function completeEvent(
   if (isAlertEvent(event)) {
     await openAlert(tx, event);
   } else {
-    tx.publish({topic: 'event:created', id: event.id});
+    tx.publishChange({topic: 'event:created', id: event.id});
   }
 }
 

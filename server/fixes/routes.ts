@@ -8,7 +8,7 @@ export const fixRoutes: UserRoute[] = [
     method: 'post',
     path: '/fixes',
     access: 'wearer',
-    handle: handleAsUser((tx, {body}) =>
+    handleRequest: handleAsUser((tx, {body}) =>
       uploadFixes(tx, parseInput(fixBatchSchema, body)),
     ),
   },

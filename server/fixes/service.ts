@@ -100,7 +100,7 @@ async function updateLatestFix(
     recordedAt: position.recordedAt,
   });
   if (rowCount) {
-    tx.publish({topic: 'location:fix', id: wearerId});
+    tx.publishChange({topic: 'location:fix', id: wearerId});
   }
 }
 

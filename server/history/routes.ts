@@ -8,7 +8,7 @@ export const historyRoutes: UserRoute[] = [
     method: 'get',
     path: '/history',
     access: 'user',
-    handle: handleAsUser((tx, {query}) =>
+    handleRequest: handleAsUser((tx, {query}) =>
       listHistory(tx, parseInput(historyQuerySchema, query)),
     ),
   },

@@ -41,7 +41,7 @@ interface RouteDefinition<Access, Request> {
   path: string;
   access: Access;
   /** Returns the JSON body, a stream of JSON text, or nothing for a 204. */
-  handle: (request: Request) => Promise<object | void>;
+  handleRequest: (request: Request) => Promise<object | void>;
 }
 
 export type PublicRoute = RouteDefinition<'public', PublicRequest>;
@@ -58,9 +58,12 @@ export type Route = PublicRoute | UserRoute;
 
 /** Makes a handler that runs wholly in one transaction as the caller. */
 export function handleAsUser(
-  handle: (tx: UserTransaction, request: UserRequest) => Promise<object | void>,
-): UserRoute['handle'] {
-  return request => runAsUser(request, tx => handle(tx, request));
+  handleRequest: (
+    tx: UserTransaction,
+    request: UserRequest,
+  ) => Promise<object | void>,
+): UserRoute['handleRequest'] {
+  return request => runAsUser(request, tx => handleRequest(tx, request));
 }
 
 export function parseId(params: unknown): string {

@@ -42,7 +42,11 @@ async function handlePublicRoute(
   const {context, limitRequest, request} = exchange;
   const address = normalizeAddress(request.ip);
   await limitRequest(address);
-  return route.handle({context, address, ...(await readInput(exchange))});
+  return route.handleRequest({
+    context,
+    address,
+    ...(await readInput(exchange)),
+  });
 }
 
 async function handleUserRoute(
@@ -67,7 +71,7 @@ async function handleUserRoute(
         `This route requires the ${route.access} role`,
       );
     }
-    return await route.handle({context, caller, ...input});
+    return await route.handleRequest({context, caller, ...input});
   } catch (error) {
     // These can precede the session check, and a 401 takes precedence over
     // them.

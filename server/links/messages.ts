@@ -44,7 +44,7 @@ export const loadReachabilityMessages: MessageLoader = async (
 /** `link` is the row before its removal. */
 export function publishLinkRemoval(tx: Transaction, link: LinkRow): void {
   const publishTo = (userId: string, wearerId: string): void =>
-    tx.publish({topic: 'link:removed', id: link.id, userId, wearerId});
+    tx.publishChange({topic: 'link:removed', id: link.id, userId, wearerId});
   publishTo(link.wearerId, link.wearerId);
   // A pending guardian does not learn even the wearer's id.
   publishTo(link.guardianId, link.status === 'active' ? link.wearerId : '');

@@ -8,20 +8,20 @@ export const linkRoutes: UserRoute[] = [
     method: 'post',
     path: '/links',
     access: 'guardian',
-    handle: request =>
+    handleRequest: request =>
       requestLink(request, parseInput(linkRequestSchema, request.body)),
   },
   {
     method: 'get',
     path: '/links',
     access: 'user',
-    handle: handleAsUser(listLinks),
+    handleRequest: handleAsUser(listLinks),
   },
   {
     method: 'patch',
     path: '/links/:id',
     access: 'user',
-    handle: handleAsUser((tx, {params, body}) =>
+    handleRequest: handleAsUser((tx, {params, body}) =>
       updateLink(tx, parseId(params), parseInput(linkUpdateSchema, body)),
     ),
   },

@@ -59,7 +59,7 @@ async function insertPendingLink(
           'A request to this wearer is already pending',
         );
   }
-  tx.publish({topic: 'link:update', id});
+  tx.publishChange({topic: 'link:update', id});
   return id;
 }
 
@@ -136,7 +136,7 @@ async function applyLinkUpdate(
   if (status === 'removed') {
     publishLinkRemoval(tx, link);
   } else {
-    tx.publish({topic: 'link:update', id});
+    tx.publishChange({topic: 'link:update', id});
   }
   await publishActiveAlerts(tx, [link.wearerId]);
   return {...link, ...update, status};

@@ -75,7 +75,7 @@ const insertOutboxRows = defineStatement(
 );
 
 export function wakeOutboxWorkers({outboxWorkers}: ServerContext): void {
-  outboxWorkers.forEach(worker => void worker.runNow());
+  outboxWorkers.forEach(worker => void worker.triggerRun());
 }
 
 /** Notifies the active guardians of each subject, right after `tx` commits. */

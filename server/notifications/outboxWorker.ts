@@ -155,7 +155,7 @@ function createOutboxWorker(
       );
     }
     runningAttempts.delete(row.id);
-    void job.runNow();
+    void job.triggerRun();
   }
 
   async function startDueAttempts(db: Connection): Promise<void> {
@@ -184,12 +184,12 @@ function createOutboxWorker(
   const job = createJob(resources, {
     name: `${channelName}Outbox`,
     intervalMs: SECOND_MS,
-    run: () => withConnection(pools.background, startDueAttempts),
+    runTask: () => withConnection(pools.background, startDueAttempts),
   });
   return {
     ...job,
-    stop: async () => {
-      await job.stop();
+    stopJob: async () => {
+      await job.stopJob();
       await Promise.race([
         Promise.all(runningAttempts.values()),
         sleep(SHUTDOWN_TIMEOUT_MS, undefined, {ref: false}),

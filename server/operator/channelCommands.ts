@@ -14,7 +14,7 @@ import {OperatorError} from './operatorError';
  * Makes one attempt on each channel and prints its result. Returns false if one
  * failed.
  */
-export async function sendAndReport(
+export async function sendAndPrintResults(
   channels: Channels,
   channelNames: readonly ChannelName[],
   notification: Notification,
@@ -43,7 +43,9 @@ export async function testChannels(
     kind: 'channel_test',
     recipient,
   };
-  if (!(await sendAndReport(context.channels, CHANNEL_NAMES, notification))) {
+  if (
+    !(await sendAndPrintResults(context.channels, CHANNEL_NAMES, notification))
+  ) {
     throw new OperatorError('A channel failed');
   }
 }

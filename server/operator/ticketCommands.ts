@@ -15,7 +15,7 @@ import {parseId} from '../http/route';
 import {CHANNEL_NAMES, type Recipient} from '../notifications/channel';
 import {getRecipient} from '../notifications/recipients';
 import {toSingleLine} from '../text';
-import {sendAndReport} from './channelCommands';
+import {sendAndPrintResults} from './channelCommands';
 
 const answerSchema = createObjectSchema({
   answer: createTextSchema(MAX_TICKET_MESSAGE_LENGTH).required('required'),
@@ -66,13 +66,13 @@ function updateTicket(
   update: Partial<Ticket>,
 ): Promise<Recipient> {
   const id = parseId({id: typedId});
-  return runAsOwner(context, async ({db, publish}) => {
+  return runAsOwner(context, async ({db, publishChange}) => {
     const [ticket] = await db
       .update(tickets)
       .set(update)
       .where(eq(tickets.id, id))
       .returning({userId: tickets.userId});
-    publish({topic: 'ticket:update', id});
+    publishChange({topic: 'ticket:update', id});
     return getRecipient(db, requireFound(ticket, 'ticket').userId);
   });
 }
@@ -91,7 +91,7 @@ export async function answerTicket(
   const channelNames = CHANNEL_NAMES.filter(
     name => name !== 'email' || recipient.isEmailConfirmed,
   );
-  await sendAndReport(context.channels, channelNames, {
+  await sendAndPrintResults(context.channels, channelNames, {
     id: randomUUID(),
     kind: 'ticket_answered',
     recipient,

@@ -21,11 +21,11 @@ type QuotaName = keyof typeof QUOTA_LIMITS;
 
 /** Both methods throw `rate_limited` once `key` has used its quota. */
 interface Quota {
-  consume: (key: string) => Promise<void>;
-  /** Runs `attempt`, and counts it only if its result is falsy. */
+  countUse: (key: string) => Promise<void>;
+  /** Runs `runAttempt`, and counts it only if its result is falsy. */
   limitFailures: <Result>(
     key: string,
-    attempt: () => Promise<Result>,
+    runAttempt: () => Promise<Result>,
   ) => Promise<Result>;
 }
 
@@ -63,19 +63,19 @@ function createQuota(pool: pg.Pool, name: QuotaName): Quota {
   }
 
   // Unlike `limiter.consume`, `penalty` rejects only when the store fails.
-  const consume = (key: string): Promise<void> =>
+  const countUse = (key: string): Promise<void> =>
     assertCount(limiter.penalty(hashWithPrimaryKey(key)), maxCount);
   const assertRemaining = (key: string): Promise<void> =>
     assertCount(limiter.get(hashWithPrimaryKey(key)), maxCount - 1);
 
   return {
-    consume,
-    limitFailures: async (key, attempt) => {
+    countUse,
+    limitFailures: async (key, runAttempt) => {
       await assertRemaining(key);
-      const result = await attempt();
+      const result = await runAttempt();
       // Concurrent guesses all pass the first check, so a correct one is
       // checked again.
-      await (result ? assertRemaining(key) : consume(key));
+      await (result ? assertRemaining(key) : countUse(key));
       return result;
     },
   };

@@ -98,7 +98,7 @@ export function createPeerListener(
     }
     client = new pg.Client(createClientConfig(context.databaseUrl))
       .on('notification', notification => receivePayload(context, notification))
-      .on('error', () => void job.runNow());
+      .on('error', () => void job.triggerRun());
     try {
       await startListening(client, context.processId);
     } catch (error) {
@@ -114,7 +114,7 @@ export function createPeerListener(
   const job = createJob(context, {
     name: 'peerListener',
     intervalMs: SECOND_MS,
-    run: ensureConnection,
+    runTask: ensureConnection,
   });
-  return {...job, stop: () => job.stop().then(disconnectClient)};
+  return {...job, stopJob: () => job.stopJob().then(disconnectClient)};
 }

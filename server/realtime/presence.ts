@@ -72,9 +72,9 @@ export function trackPresence(context: ServerContext): Job {
   let lastWrite = Promise.resolve();
 
   async function publishWrite(
-    write: (db: Connection) => Promise<GuardianRows>,
+    writeRows: (db: Connection) => Promise<GuardianRows>,
   ): Promise<void> {
-    const changedRows = await withConnection(pools.background, write);
+    const changedRows = await withConnection(pools.background, writeRows);
     await broadcaster.publishChanges(
       changedRows.map(({id}) => ({topic: 'guardian:reachability', id})),
     );
@@ -143,7 +143,7 @@ export function trackPresence(context: ServerContext): Job {
   const job = createJob(context, {
     name: 'presenceSweep',
     intervalMs: SWEEP_INTERVAL_MS,
-    run: sweepPresences,
+    runTask: sweepPresences,
   });
-  return {...job, stop: () => job.stop().then(() => lastWrite)};
+  return {...job, stopJob: () => job.stopJob().then(() => lastWrite)};
 }

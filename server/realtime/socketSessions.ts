@@ -43,7 +43,7 @@ export function createSessionCheck(resources: Resources): Job {
   return createJob(resources, {
     name: 'sessionCheck',
     intervalMs: MINUTE_MS,
-    run: async () => {
+    runTask: async () => {
       const sessionIds = Array.from(
         io.sockets.sockets.values(),
         ({data}) => data.sessionId,

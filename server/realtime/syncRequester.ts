@@ -22,7 +22,7 @@ export function createSyncRequester(
   const job = createJob(resources, {
     name: 'syncRequester',
     intervalMs: SYNC_INTERVAL_MS,
-    run: async () => {
+    runTask: async () => {
       if (hasLoss) {
         await withConnection(resources.pools.requests, db =>
           db.execute('select'),

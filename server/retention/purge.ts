@@ -47,7 +47,7 @@ export function createPurgeJob(resources: Resources): Job {
   return createJob(resources, {
     name: 'purge',
     intervalMs: MINUTE_MS,
-    run: async () => {
+    runTask: async () => {
       const nowMs = clock.getTime();
       const limits =
         unfinishedLimits.length > 0

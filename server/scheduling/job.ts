@@ -8,8 +8,8 @@ export interface Job {
    * Starts a run after the one in progress, and schedules the next. Never
    * rejects.
    */
-  runNow: () => Promise<void>;
-  stop: () => Promise<void>;
+  triggerRun: () => Promise<void>;
+  stopJob: () => Promise<void>;
 }
 
 interface JobDefinition {
@@ -17,13 +17,13 @@ interface JobDefinition {
   /** The longest time between the starts of two runs. */
   intervalMs: number;
   /** Can return an earlier time for the next run. */
-  run: () => Promise<IsoTime | null | void>;
+  runTask: () => Promise<IsoTime | null | void>;
 }
 
-/** Recurring work whose runs never overlap. The first `runNow` starts it. */
+/** Recurring work whose runs never overlap. The first `triggerRun` starts it. */
 export function createJob(
   {clock, logger}: {clock: Clock; logger: Logger},
-  {name, intervalMs, run}: JobDefinition,
+  {name, intervalMs, runTask}: JobDefinition,
 ): Job {
   let cancelTimeout: CancelTimeout | undefined;
   let isStopped = false;
@@ -33,9 +33,9 @@ export function createJob(
    * Returns the requested time of the next run. Consecutive failures are logged
    * once.
    */
-  async function runAndLog(): Promise<number> {
+  async function runLoggedTask(): Promise<number> {
     try {
-      const dueAt = await run();
+      const dueAt = await runTask();
       if (isFailing) {
         logger.info({job: name}, 'Job recovered');
       }
@@ -50,31 +50,33 @@ export function createJob(
     }
   }
 
-  const runNow: () => Promise<void> = createBatcher<void, void>(async () => {
-    cancelTimeout?.();
-    if (isStopped) {
-      return;
-    }
-    const intervalEndMs = clock.getTime() + intervalMs;
-    const delayMs =
-      Math.min(intervalEndMs, await runAndLog()) - clock.getTime();
-    if (delayMs > 0) {
-      // `intervalMs` bounds the delay if the system clock stepped back during
-      // the run.
-      cancelTimeout = clock.scheduleTimeout(
-        () => void runNow(),
-        Math.min(delayMs, intervalMs),
-      );
-    } else {
-      void runNow();
-    }
-  });
+  const triggerRun: () => Promise<void> = createBatcher<void, void>(
+    async () => {
+      cancelTimeout?.();
+      if (isStopped) {
+        return;
+      }
+      const intervalEndMs = clock.getTime() + intervalMs;
+      const delayMs =
+        Math.min(intervalEndMs, await runLoggedTask()) - clock.getTime();
+      if (delayMs > 0) {
+        // `intervalMs` bounds the delay if the system clock stepped back during
+        // the run.
+        cancelTimeout = clock.scheduleTimeout(
+          () => void triggerRun(),
+          Math.min(delayMs, intervalMs),
+        );
+      } else {
+        void triggerRun();
+      }
+    },
+  );
 
   return {
-    runNow,
-    stop: () => {
+    triggerRun,
+    stopJob: () => {
       isStopped = true;
-      return runNow();
+      return triggerRun();
     },
   };
 }

@@ -8,13 +8,13 @@ export const ticketRoutes: UserRoute[] = [
     method: 'post',
     path: '/tickets',
     access: 'user',
-    handle: request =>
+    handleRequest: request =>
       createTicket(request, parseInput(ticketInputSchema, request.body)),
   },
   {
     method: 'get',
     path: '/tickets',
     access: 'user',
-    handle: handleAsUser(listTickets),
+    handleRequest: handleAsUser(listTickets),
   },
 ];

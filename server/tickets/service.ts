@@ -25,7 +25,7 @@ export async function createTicket(
   input: TicketInput,
 ): Promise<Ticket> {
   const {userId, sessionId} = request.caller;
-  await request.context.quotas.tickets.consume(sessionId);
+  await request.context.quotas.tickets.countUse(sessionId);
   const [ticket] = await runAsUser(request, ({db, now}) =>
     db
       .insert(tickets)

@@ -37,8 +37,8 @@ async function reportOutages(
   }));
   await tx.db.insert(events).values(rows);
   for (const {id, wearerId} of rows) {
-    tx.publish({topic: 'vest:update', id: wearerId});
-    tx.publish({topic: 'event:created', id});
+    tx.publishChange({topic: 'vest:update', id: wearerId});
+    tx.publishChange({topic: 'event:created', id});
   }
 }
 
@@ -55,7 +55,7 @@ async function sendOfflineNotices(
     'wearer_offline',
     wearerIds.map(wearerId => ({wearerId, alertId: null})),
   );
-  wearerIds.forEach(id => tx.publish({topic: 'wearer:offline', id}));
+  wearerIds.forEach(id => tx.publishChange({topic: 'wearer:offline', id}));
 }
 
 /** Advances the due vests whose latest heartbeat is after `uploadedAfter`. */
@@ -103,7 +103,7 @@ export function createOutageMonitor(context: ServerContext): Job {
   return createJob(context, {
     name: 'outageMonitor',
     intervalMs: SECOND_MS,
-    run: async () => {
+    runTask: async () => {
       const nowMs = context.clock.getTime();
       availableSinceMs ??= nowMs;
       // During the grace period, a missed heartbeat may be the server's fault.

@@ -8,7 +8,7 @@ export const vestRoutes: UserRoute[] = [
     method: 'post',
     path: '/vests',
     access: 'wearer',
-    handle: handleAsUser((tx, {body}) =>
+    handleRequest: handleAsUser((tx, {body}) =>
       saveVest(tx, parseInput(vestUploadSchema, body)),
     ),
   },
@@ -16,12 +16,12 @@ export const vestRoutes: UserRoute[] = [
     method: 'get',
     path: '/vests/current',
     access: 'wearer',
-    handle: handleAsUser(getVest),
+    handleRequest: handleAsUser(getVest),
   },
   {
     method: 'delete',
     path: '/vests/current',
     access: 'wearer',
-    handle: handleAsUser(deleteVest),
+    handleRequest: handleAsUser(deleteVest),
   },
 ];

@@ -82,7 +82,7 @@ export async function saveVest(
     uploadedAt: tx.now,
   });
   await recordActivity(tx, previous, state);
-  tx.publish({topic: 'vest:update', id: wearerId});
+  tx.publishChange({topic: 'vest:update', id: wearerId});
   return {id, ...state, lastSyncAt: outageState.lastSyncAt};
 }
 
@@ -97,8 +97,8 @@ export async function getVest({db, caller}: UserTransaction): Promise<Vest> {
 export async function deleteVest({
   db,
   caller,
-  publish,
+  publishChange,
 }: UserTransaction): Promise<void> {
   await db.delete(vests).where(eq(vests.wearerId, caller.userId));
-  publish({topic: 'vest:update', id: caller.userId});
+  publishChange({topic: 'vest:update', id: caller.userId});
 }

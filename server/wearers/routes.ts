@@ -6,12 +6,14 @@ export const wearerRoutes: UserRoute[] = [
     method: 'get',
     path: '/wearers',
     access: 'guardian',
-    handle: handleAsUser(tx => listWearers(tx, null)),
+    handleRequest: handleAsUser(tx => listWearers(tx, null)),
   },
   {
     method: 'get',
     path: '/wearers/:id',
     access: 'guardian',
-    handle: handleAsUser((tx, {params}) => getWearer(tx, parseId(params))),
+    handleRequest: handleAsUser((tx, {params}) =>
+      getWearer(tx, parseId(params)),
+    ),
   },
 ];

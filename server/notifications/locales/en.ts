@@ -29,7 +29,7 @@ export const en = {
   resolvedBy: (name: string) => `Resolved by ${name}.`,
   offlineSubject: (name: string) => `${name} is offline`,
   offlineAdvice: (time: string) =>
-    `Their vest was last seen on ${time}. A fall may not reach you. Please check on them.`,
+    `Their vest was last seen on ${time}. You may not be alerted if they fall. Please check on them.`,
   codeSubjects: {
     email_confirmation: 'Your code to confirm your e-mail address for Vestline',
     password_reset: 'Your code to reset your Vestline password',

@@ -37,12 +37,12 @@ async function connectTestSocket(server, options) {
     events,
     listPayloads,
     /**
-     * Returns the first payload of `eventName`, past or future, that `matches`
+     * Returns the first payload of `eventName`, past or future, that `isMatch`
      * accepts.
      */
-    waitForEvent: (eventName, matches = _payload => true) =>
+    waitForEvent: (eventName, isMatch = _payload => true) =>
       waitUntil(() => {
-        const payload = listPayloads(eventName).find(matches);
+        const payload = listPayloads(eventName).find(isMatch);
         if (!payload) {
           throw new Error(
             `No matching ${eventName} among ${JSON.stringify(events)}`,

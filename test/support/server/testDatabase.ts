@@ -15,12 +15,12 @@ export async function createTestDatabase({isMigrated = true} = {}) {
   const url = resolveDatabaseUrl(name);
   await (isMigrated ? prepareDatabase(url) : createDatabase(url));
 
-  /** Runs `run` on a new connection with the owner's rights. */
-  async function withClient(run) {
+  /** Runs `runQueries` on a new connection with the owner's rights. */
+  async function withClient(runQueries) {
     const client = new pg.Client(url);
     await client.connect();
     try {
-      return await run(client);
+      return await runQueries(client);
     } finally {
       await client.end();
     }

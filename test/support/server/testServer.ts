@@ -40,7 +40,7 @@ export async function startTestServer({
   async function stop() {
     const stoppingServer = runningServer;
     runningServer = undefined;
-    await stoppingServer?.stop();
+    await stoppingServer?.stopServer();
   }
 
   /** Starts a stopped server again, on the same port and database. */
