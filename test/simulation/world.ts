@@ -4,7 +4,7 @@ import {startSimulatedPhone} from './simulatedPhone';
 /** Every delay in the app and in a schedule is a multiple of this. */
 const TICK_MS = 500;
 
-/** Reads one time throughout a tick, so that a request takes no simulated time. */
+/** Reads one time throughout a tick, so that times do not depend on real I/O. */
 export function createTickClock() {
   const clock = createFakeClock();
   return {
