@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADII, SIZES, SPACING, TONES} from '../theme';
 import {useLayout} from '../theme/layout';
@@ -12,6 +12,7 @@ const MARKS = {
 } as const;
 
 interface ChoiceRowProps {
+  ref?: Ref<View>;
   role: keyof typeof MARKS;
   label: string;
   description?: string;
@@ -20,6 +21,7 @@ interface ChoiceRowProps {
 }
 
 export function ChoiceRow({
+  ref,
   role,
   label,
   description,
@@ -29,6 +31,7 @@ export function ChoiceRow({
   const isRow = !useLayout().isStacked;
   return (
     <Touchable
+      ref={ref}
       role={role}
       labels={[label, description]}
       aria-checked={isChecked}

@@ -60,7 +60,10 @@ export function Dialog({
       />
       <View style={[styles.scrim, {paddingBottom: bottom}]}>
         <View style={styles.dialog} onAccessibilityEscape={onDismiss}>
-          <ScrollView tabIndex={0} style={styles.scrollView}>
+          <ScrollView
+            persistentScrollbar
+            tabIndex={0}
+            style={styles.scrollView}>
             <View style={styles.content}>
               <AppText role="heading" variant="title">
                 {title}

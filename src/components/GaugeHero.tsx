@@ -1,26 +1,39 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {COLORS, SPACING} from '../theme';
 import {useLayout, useTextScale} from '../theme/layout';
 import {AppText} from './AppText';
 import type {Fact} from './FactList';
 import {RingGauge, type RingGaugeProps} from './RingGauge';
 
-const GAUGE_SIZE = 148;
+const GAUGE_SIZE = 144;
 const COMPACT_GAUGE_SIZE = 122;
 const CARD_OVERLAP = 32;
 /** Keeps the status line below the gauge on the first screenful. */
 const MAX_SCALE = 1.4;
-const TEXT_PROPS = {color: COLORS.white, maxScale: MAX_SCALE, isCentered: true};
+/** The window width that the gauge and both figures need at a scale of 1. */
+const ROW_WIDTH = 320;
+
+function useMaxScale(): number {
+  const {width} = useWindowDimensions();
+  return useLayout().isStacked
+    ? MAX_SCALE
+    : Math.min(MAX_SCALE, width / ROW_WIDTH);
+}
 
 function Figure({label, value}: Fact): ReactNode {
   const {isCompact, isStacked} = useLayout();
+  const textProps = {
+    color: COLORS.white,
+    maxScale: useMaxScale(),
+    isCentered: true,
+  };
   return (
     <View accessible style={!isStacked && styles.figure}>
-      <AppText variant={isCompact ? 'smallStrong' : 'strong'} {...TEXT_PROPS}>
+      <AppText variant={isCompact ? 'smallStrong' : 'strong'} {...textProps}>
         {value}
       </AppText>
-      <AppText variant="small" {...TEXT_PROPS}>
+      <AppText variant="small" {...textProps}>
         {label}
       </AppText>
     </View>
@@ -41,7 +54,7 @@ export function GaugeHero({
 }: GaugeHeroProps): ReactNode {
   const {isCompact, isStacked} = useLayout();
   const size =
-    (isCompact ? COMPACT_GAUGE_SIZE : GAUGE_SIZE) * useTextScale(MAX_SCALE);
+    (isCompact ? COMPACT_GAUGE_SIZE : GAUGE_SIZE) * useTextScale(useMaxScale());
   const ring = <RingGauge {...gauge} size={size} />;
   return (
     <View style={styles.hero}>

@@ -1,9 +1,10 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../theme';
 import {ChoiceRow} from './ChoiceRow';
 
 export interface RadioGroupProps<Value> {
+  firstOptionRef?: Ref<View>;
   label: string;
   options: {value: Value; label: string; description?: string}[];
   value: Value;
@@ -11,6 +12,7 @@ export interface RadioGroupProps<Value> {
 }
 
 export function RadioGroup<Value extends string | undefined>({
+  firstOptionRef,
   label,
   options,
   value,
@@ -18,9 +20,10 @@ export function RadioGroup<Value extends string | undefined>({
 }: RadioGroupProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map(option => (
+      {options.map((option, index) => (
         <ChoiceRow
           key={String(option.value)}
+          ref={index === 0 ? firstOptionRef : undefined}
           role="radio"
           label={option.label}
           description={option.description}

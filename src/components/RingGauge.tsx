@@ -4,8 +4,8 @@ import {CircularProgress} from 'react-native-circular-progress';
 import {COLORS} from '../theme';
 import {AppText} from './AppText';
 
-const RIM_WIDTH = 8;
-const RING_WIDTH = 13;
+const MAX_RIM_WIDTH = 8;
+const MAX_RING_WIDTH = 13;
 
 export interface RingGaugeProps {
   /** From 0 to 1. */
@@ -23,8 +23,10 @@ export function RingGauge({
   caption,
   size,
 }: RingGaugeProps & {size: number}): ReactNode {
-  const centerSize = size - 2 * (RIM_WIDTH + RING_WIDTH);
-  const valueSize = centerSize * (value.length > 2 ? 0.25 : 0.38);
+  const rimWidth = Math.min(MAX_RIM_WIDTH, Math.floor(size * 0.05));
+  const ringWidth = Math.min(MAX_RING_WIDTH, Math.floor(size * 0.085));
+  const centerSize = size - 2 * (rimWidth + ringWidth);
+  const valueSize = centerSize * (/^\d+$/.test(value) ? 0.38 : 0.25);
   const fittedSize = Math.min(valueSize, (centerSize * 1.6) / value.length);
   const captionSize = Math.min(20, Math.max(14, centerSize * 0.15));
   return (
@@ -32,10 +34,10 @@ export function RingGauge({
       accessible
       role="img"
       aria-label={`${value} ${caption}`}
-      style={[styles.rim, {borderRadius: size / 2}]}>
+      style={[styles.rim, {padding: rimWidth, borderRadius: size / 2}]}>
       <CircularProgress
-        size={size - 2 * RIM_WIDTH}
-        width={RING_WIDTH}
+        size={size - 2 * rimWidth}
+        width={ringWidth}
         fill={fraction * 100}
         rotation={0}
         tintColor={color}
@@ -62,7 +64,7 @@ export function RingGauge({
 }
 
 const styles = StyleSheet.create({
-  rim: {alignSelf: 'center', padding: RIM_WIDTH, backgroundColor: COLORS.white},
+  rim: {alignSelf: 'center', backgroundColor: COLORS.white},
   // The shadow covers the antialiased seam between the ring and its centre.
   center: {backgroundColor: COLORS.text, boxShadow: `0 0 0 1px ${COLORS.text}`},
 });

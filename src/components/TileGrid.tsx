@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {COLORS, RADII, SPACING} from '../theme';
-import {useScaledFont} from '../theme/layout';
+import {useLayout, useScaledFont} from '../theme/layout';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
@@ -37,6 +37,8 @@ function useColumnCount(tiles: Tile[]): number {
 
 export function TileGrid({tiles}: {tiles: Tile[]}): ReactNode {
   const columnCount = useColumnCount(tiles);
+  const {isCompact} = useLayout();
+  const isWide = columnCount <= (isCompact ? 1 : 2);
   // Slightly under the exact share, so that rounding cannot wrap the last column.
   const width = `${99.9 / columnCount}%` as const;
   return (
@@ -46,13 +48,13 @@ export function TileGrid({tiles}: {tiles: Tile[]}): ReactNode {
           <Touchable
             labels={[label, badge?.label]}
             onPress={onPress}
-            style={[styles.tile, columnCount === 1 && styles.wideTile]}>
+            style={[styles.tile, isWide && styles.wideTile]}>
             <Icon name={icon} size={28} />
-            <AppText variant="label" isCentered={columnCount > 1}>
+            <AppText variant="label" isCentered={!isWide}>
               {label}
             </AppText>
             {badge && (
-              <View style={[styles.badge, columnCount > 1 && styles.corner]}>
+              <View style={[styles.badge, !isWide && styles.corner]}>
                 <AppText
                   variant="smallStrong"
                   color={COLORS.white}

@@ -6,7 +6,7 @@ import {LiveText} from './LiveText';
 
 interface TitleHeroProps {
   title: string;
-  subtitle: string;
+  subtitle?: string;
 }
 
 export function TitleHero({title, subtitle}: TitleHeroProps): ReactNode {
@@ -20,9 +20,11 @@ export function TitleHero({title, subtitle}: TitleHeroProps): ReactNode {
         isCentered>
         {title}
       </LiveText>
-      <AppText maxScale={1.4} color={COLORS.white} isCentered>
-        {subtitle}
-      </AppText>
+      {subtitle !== undefined && (
+        <AppText maxScale={1.4} color={COLORS.white} isCentered>
+          {subtitle}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -5,12 +5,13 @@ import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {SECOND_MS} from '../../domain/time';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {COLORS, RADII, SPACING} from '../theme';
-import {FontScaleContext, useTextScale} from '../theme/layout';
+import {FontScaleContext, useLayout, useTextScale} from '../theme/layout';
 import {Notice} from './Notice';
 
 const DURATIONS_MS = {info: 4 * SECOND_MS, error: 10 * SECOND_MS};
-/** Keeps the button that is pinned to the bottom of a screen visible. */
-const FOOTER_CLEARANCE = 110;
+/** Keeps the buttons that are pinned to the bottom of a screen visible. */
+const FOOTER_CLEARANCE = 170;
+const COMPACT_FOOTER_CLEARANCE = 110;
 /** A toast cannot scroll. */
 const MAX_TEXT_SCALE = 1.4;
 
@@ -43,13 +44,16 @@ const RENDERERS = {info: renderToast, error: renderToast};
 
 export function ToastHost(): ReactNode {
   const {bottom} = useSafeAreaInsets();
+  const clearance = useLayout().isCompact
+    ? COMPACT_FOOTER_CLEARANCE
+    : FOOTER_CLEARANCE;
   const isMotionReduced = useReducedMotion();
   return (
     <FontScaleContext value={useTextScale(MAX_TEXT_SCALE)}>
       <Toast
         config={RENDERERS}
         position="bottom"
-        bottomOffset={bottom + FOOTER_CLEARANCE}
+        bottomOffset={bottom + clearance}
         swipeable={false}
         animationConfig={{type: 'timing', duration: isMotionReduced ? 0 : 200}}
       />

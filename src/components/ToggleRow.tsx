@@ -9,6 +9,8 @@ import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
 const ANIMATION_DURATION_MS = 150;
+/** ToggleSwitch starts its animation in `render`, where 0 would set state. */
+const REDUCED_DURATION_MS = 1;
 
 /** ToggleSwitch has no role or state, so only the row around it takes input. */
 const DECORATION_PROPS = {'aria-hidden': true, inert: true};
@@ -55,7 +57,9 @@ export function ToggleRow({
           size="large"
           onColor={COLORS.primary}
           offColor={COLORS.inputBorder}
-          animationSpeed={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
+          animationSpeed={
+            isMotionReduced ? REDUCED_DURATION_MS : ANIMATION_DURATION_MS
+          }
           useNativeDriver={false}
           icon={
             isBusy ? <ActivityIndicator color={COLORS.primary} /> : stateIcon

@@ -1,14 +1,16 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import {PRESSED_OPACITY, SIZES} from '../theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
   /** The parts of the accessible name. Empty parts are omitted. */
   labels: (string | null | undefined)[];
   style?: StyleProp<ViewStyle>;

@@ -1,19 +1,20 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../components/ToastHost';
-import {getApiErrorCode} from '../services/apiError';
+import {getApiErrorCode, type ApiErrorCode} from '../services/apiError';
 import {useRuntime} from './useRuntime';
 
-/** Returns a function that words an error for the user, and logs unexpected ones. */
-export function useErrorReporter(): (error: unknown) => string {
-  const {t} = useTranslation();
+export type ErrorKey = `errors.${ApiErrorCode}`;
+
+/** Returns a function that maps an error to a message key, and logs unexpected ones. */
+export function useErrorReporter(): (error: unknown) => ErrorKey {
   const {platform} = useRuntime();
   return error => {
     const code = getApiErrorCode(error);
     if (!code) {
       platform.logError('user action failed', error);
     }
-    return t(`errors.${code ?? 'internal_error'}`);
+    return `errors.${code ?? 'internal_error'}`;
   };
 }
 
@@ -22,6 +23,7 @@ export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   failureMessage?: string,
 ): [startAction: (...args: Args) => void, isPending: boolean] {
+  const {t} = useTranslation();
   const reportError = useErrorReporter();
   const [isPending, setIsPending] = useState(false);
 
@@ -30,8 +32,8 @@ export function useAction<Args extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      const errorMessage = reportError(error);
-      showToast('error', failureMessage ?? errorMessage);
+      const errorKey = reportError(error);
+      showToast('error', failureMessage ?? t(errorKey));
     } finally {
       setIsPending(false);
     }

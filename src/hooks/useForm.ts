@@ -1,14 +1,17 @@
 import {useFormik, type FormikErrors} from 'formik';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
+import type {NativeMethods} from 'react-native';
 import type {AnySchema, InferType} from 'yup';
 import type {FieldErrors} from '../../domain/api';
-import {validateInput} from '../../domain/schemas/validation';
+import {
+  validateInput,
+  type ValidationCode,
+} from '../../domain/schemas/validation';
 import {VERIFICATION_CODE_LENGTH} from '../../domain/user';
 import {WEARER_CODE_LENGTH} from '../../domain/wearerCode';
 import {ApiError, type ApiErrorCode} from '../services/apiError';
-import {useErrorReporter} from './useAction';
+import {useErrorReporter, type ErrorKey} from './useAction';
 
 const MESSAGE_VALUES = {
   verificationCodeLength: VERIFICATION_CODE_LENGTH,
@@ -22,6 +25,10 @@ const FIELD_NAMES_BY_ERROR: Partial<Record<ApiErrorCode, string>> = {
   link_pending: 'code',
   link_active: 'code',
 };
+
+/** Formik stores keys, so that an error follows a change of language. */
+type MessageKey = ErrorKey | `validation.${ValidationCode}`;
+type Input = Pick<NativeMethods, 'focus' | 'blur'>;
 
 export type FormValues = Record<string, string | boolean | null>;
 export type FieldName<Values> = keyof Values & string;
@@ -44,7 +51,7 @@ export interface FormController<Values> {
   submitError: string | undefined;
   getError: (name: FieldName<Values>) => string | undefined;
   setValue: (name: FieldName<Values>, value: FormValues[string]) => void;
-  registerInput: (name: FieldName<Values>, input: TextInput | null) => void;
+  registerInput: (name: FieldName<Values>, input: Input | null) => void;
   focusNextInput: (name: FieldName<Values>) => void;
   submitForm: () => void;
 }
@@ -57,29 +64,29 @@ export function useForm<Values extends FormValues, Schema extends AnySchema>({
 }: FormOptions<Values, Schema>): FormController<Values> {
   const {t} = useTranslation();
   const reportError = useErrorReporter();
-  const [inputs] = useState(() => new Map<string, TextInput | null>());
-  const [submitError, setSubmitError] = useState<string>();
+  const [inputs] = useState(() => new Map<string, Input | null>());
+  const [submitErrorKey, setSubmitErrorKey] = useState<ErrorKey>();
   const [isSaved, setIsSaved] = useState(false);
   const fieldNames = Object.keys(initialValues);
 
-  function translateErrors(fields: FieldErrors): FormikErrors<Values> {
+  function toMessageKeys(fields: FieldErrors): FormikErrors<Values> {
     return Object.fromEntries(
       Object.entries(fields)
         .filter(([name]) => fieldNames.includes(name))
-        .map(([name, code]) => [name, t(`validation.${code}`, MESSAGE_VALUES)]),
+        .map(([name, code]) => [name, `validation.${code}`]),
     ) as FormikErrors<Values>;
   }
 
   function showFailure(error: unknown): void {
     const apiError = error instanceof ApiError ? error : undefined;
-    const fieldErrors = translateErrors(apiError?.fields ?? {});
+    const fieldErrors = toMessageKeys(apiError?.fields ?? {});
     const fieldName = apiError && FIELD_NAMES_BY_ERROR[apiError.code];
     if (Object.keys(fieldErrors).length > 0) {
       formik.setErrors(fieldErrors);
     } else if (fieldName) {
       formik.setFieldError(fieldName, reportError(error));
     } else {
-      setSubmitError(reportError(error));
+      setSubmitErrorKey(reportError(error));
     }
   }
 
@@ -97,7 +104,7 @@ export function useForm<Values extends FormValues, Schema extends AnySchema>({
     validateOnBlur: false,
     validate: values => {
       const result = validateInput(schema, prepareInput(values));
-      return result.isValid ? {} : translateErrors(result.fields);
+      return result.isValid ? {} : toMessageKeys(result.fields);
     },
     onSubmit: values => saveValues(values).catch(showFailure),
   });
@@ -117,20 +124,21 @@ export function useForm<Values extends FormValues, Schema extends AnySchema>({
     isSubmitting,
     isSaved,
     hasUnsavedChanges: formik.dirty && !isSaved,
-    submitError,
-    getError: name =>
-      submitCount > 0 ? formik.getFieldMeta(name).error : undefined,
+    submitError: submitErrorKey && t(submitErrorKey),
+    getError: name => {
+      const key = errors[name] as MessageKey | undefined;
+      return key && submitCount > 0 ? t(key, MESSAGE_VALUES) : undefined;
+    },
     setValue: (name, value) => void formik.setFieldValue(name, value),
     registerInput: (name, input) => void inputs.set(name, input),
     focusNextInput: name => {
-      const nextInput = inputs.get(
-        fieldNames[fieldNames.indexOf(name) + 1] ?? '',
-      );
-      return nextInput ? nextInput.focus() : inputs.get(name)?.blur();
+      inputs.get(fieldNames[fieldNames.indexOf(name) + 1] ?? '')?.focus();
+      // Closes the keyboard, unless another text field has taken the focus.
+      inputs.get(name)?.blur();
     },
     submitForm: () => {
       if (!isSubmitting) {
-        setSubmitError(undefined);
+        setSubmitErrorKey(undefined);
         void formik.submitForm();
       }
     },

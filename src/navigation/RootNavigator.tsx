@@ -4,6 +4,7 @@ import {
   type InitialState,
 } from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
+import type {Role} from '../../domain/user';
 import {Gradient} from '../components/Gradient';
 import type {RootState} from '../core/rootReducer';
 import {selectSession} from '../core/session.slice';
@@ -11,7 +12,6 @@ import {useForeground} from '../hooks/useForeground';
 import {useRuntime} from '../hooks/useRuntime';
 import {useAppSelector} from '../hooks/useStore';
 import {GRADIENTS} from '../theme';
-import type {Role} from '../../domain/user';
 import type {RouteParams} from './routes';
 import {Stack} from './Stack';
 import {useAlertLanding} from './useAlertLanding';

@@ -2,7 +2,7 @@ import type {Translation} from '../en';
 
 export const join: Translation['join'] = {
   title: 'Code eingeben',
-  open: 'Code eingeben',
+  open: 'Neue Person',
   heading: 'Eine Person mit Weste begleiten',
   introduction:
     'Fragen Sie die Person nach ihrem Code. Er steht in Vestline unter „Meine Helfer“.',

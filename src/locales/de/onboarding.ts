@@ -26,8 +26,8 @@ export const onboarding: Translation['onboarding'] = {
     role: 'Wie nutzen Sie Vestline?',
     roleHint: 'Das lässt sich später nur mit einem neuen Konto ändern.',
     roleRequired: 'Wählen Sie „Person mit Weste“ oder „Helfer“.',
-    readTerms: 'Regeln lesen',
-    consent: 'Ich stimme den Regeln zu Datenschutz und Standort zu',
+    readTerms: 'Bedingungen lesen',
+    consent: 'Ich stimme den Bedingungen zu Datenschutz und Standort zu',
     submit: 'Mein Konto anlegen',
   },
   roles: {

@@ -1,8 +1,8 @@
 import type {Translation} from '../en';
 
 export const terms: Translation['terms'] = {
-  title: 'Regeln',
-  heading: 'Regeln zu Datenschutz und Standort',
+  title: 'Bedingungen',
+  heading: 'Bedingungen zu Datenschutz und Standort',
   version: 'Fassung {{version}}',
   sections: {
     purpose: {

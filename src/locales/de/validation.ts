@@ -26,5 +26,6 @@ export const validation: Translation['validation'] = {
     'Geben Sie die {{verificationCodeLength}} Ziffern des Codes ein.',
   verification_code_incorrect:
     'Der Code ist falsch oder abgelaufen. Prüfen Sie ihn oder fordern Sie einen neuen an.',
-  consent_required: 'Um Vestline zu nutzen, müssen Sie den Regeln zustimmen.',
+  consent_required:
+    'Um Vestline zu nutzen, müssen Sie den Bedingungen zustimmen.',
 };

@@ -32,7 +32,7 @@ export const wearerAlert: Translation['wearerAlert'] = {
     unconfirmed: {
       title: 'Noch nicht gesendet',
       message:
-        'Keine Verbindung. Vestline versucht es weiter. Rufen Sie jetzt an oder senden Sie eine SMS.',
+        'Kein Internet. Vestline versucht es weiter. Rufen Sie an oder senden Sie eine SMS.',
       message_test:
         'Keine Verbindung. Der Test wird gesendet, sobald sie wieder da ist.',
     },

@@ -30,9 +30,9 @@ export const wearers: Translation['wearers'] = {
     title: 'Niemand gefunden',
     message: 'Löschen Sie die Suche oder den Filter, um alle zu sehen.',
   },
-  detailTitle: 'Person mit Weste',
+  detailTitle: 'Person',
   lastSeen: 'Letzter Kontakt {{age}}',
-  call: 'Person anrufen',
+  call: 'Anrufen',
   location: {
     hidden: 'Die Person verbirgt ihren Standort',
     sharingOff: 'Der Standort wird nicht geteilt',

@@ -48,7 +48,7 @@ export const notifications = {
   },
   wearer: {
     offlineTitle: '{{name}} is offline',
-    offline: 'A fall may not reach you. Check on them.',
+    offline: 'You may not be alerted if they fall. Check on them.',
     stillOfflineTitle: '{{name}} is still offline',
     stillOffline: 'Their vest was last seen at {{time}}. Check on them.',
     faultTitle: 'Vest fault for {{name}}',

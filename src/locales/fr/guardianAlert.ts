@@ -12,7 +12,7 @@ export const guardianAlert: Translation['guardianAlert'] = {
   responders: 'Qui intervient',
   pastResponders: 'Qui a répondu',
   noResponse: 'Personne n’a encore répondu',
-  acknowledge: 'Je m’en charge',
+  acknowledge: 'Prendre en charge',
   acknowledgeCaption: 'Je lui apporte de l’aide',
   testCaption: 'J’ai bien reçu le test',
   acknowledged:

@@ -88,7 +88,7 @@ export const wearerAlert: Translation['wearerAlert'] = {
   delivery: {
     sending: 'Envoi en cours',
     delivered: 'Alerte reçue',
-    acknowledged: 'S’en charge',
+    acknowledged: 'Prend en charge',
   },
   callGuardian: 'Appeler {{name}}',
   sms: {

@@ -30,9 +30,9 @@ export const wearers: Translation['wearers'] = {
     title: 'Aucun résultat',
     message: 'Effacez la recherche ou le filtre pour voir tout le monde.',
   },
-  detailTitle: 'Personne équipée',
+  detailTitle: 'Personne',
   lastSeen: 'Dernier contact {{age}}',
-  call: 'Appeler la personne',
+  call: 'L’appeler',
   location: {
     hidden: 'Position masquée par la personne',
     sharingOff: 'La position n’est pas partagée',

@@ -16,6 +16,7 @@ import {useAction} from '../../hooks/useAction';
 import {useRefresh} from '../../hooks/useRefresh';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
+import {ForceQuitNotice} from '../shared/ForceQuitNotice';
 import {Screen} from '../shared/Screen';
 import {ProblemItem} from './ProblemItem';
 
@@ -46,6 +47,10 @@ export function ChecklistScreen(): ReactNode {
   const passedNames = checks
     .filter(check => check.result === 'passed')
     .map(check => check.name);
+  const summary =
+    problemCount > 0
+      ? t('checklist.problemCount', {count: problemCount})
+      : t('checklist.noProblems');
 
   return (
     <Screen
@@ -54,11 +59,7 @@ export function ChecklistScreen(): ReactNode {
       hero={
         <TitleHero
           title={t(`checklist.status.${role}.${status}`)}
-          subtitle={
-            problemCount > 0
-              ? t('checklist.problemCount', {count: problemCount})
-              : t('checklist.noProblems')
-          }
+          subtitle={status === 'pending' ? undefined : summary}
         />
       }>
       {problems.length > 0 && (
@@ -71,6 +72,7 @@ export function ChecklistScreen(): ReactNode {
           ))}
         </Card>
       )}
+      {role === 'wearer' && <ForceQuitNotice />}
       {passedNames.length > 0 && (
         <Card title={t('checklist.done')}>
           {passedNames.map(name => (

@@ -12,17 +12,20 @@ import {EmptyState} from '../../components/EmptyState';
 import {MenuRow} from '../../components/MenuRow';
 import {Notice} from '../../components/Notice';
 import {TitleHero} from '../../components/TitleHero';
+import {selectWearers} from '../../core/serverData/selectors';
 import {selectHasAcknowledged} from '../../core/urgentAlerts';
 import {useRefresh} from '../../hooks/useRefresh';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {useAppNavigation} from '../../navigation/routes';
 import {COLORS} from '../../theme';
+import {useLayout} from '../../theme/layout';
 import {HomeButton} from '../shared/HomeButton';
 import {PositionCard} from '../shared/PositionCard';
 import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 import {AcknowledgeActions} from './AcknowledgeActions';
+import {CallActions} from './CallActions';
 import {ResponseCard} from './ResponseCard';
 
 function HarnessWarning({dropHeightM}: Pick<Alert, 'dropHeightM'>): ReactNode {
@@ -73,16 +76,38 @@ function ResolutionCard({alert}: {alert: Alert}): ReactNode {
   );
 }
 
+/** A resolved alert is not fetched again when `canSeeLocation` is revoked. */
+function useVisiblePosition(alert: Alert): Alert['position'] {
+  const canSeeLocation = useAppSelector(
+    state =>
+      selectWearers(state)?.find(({id}) => id === alert.wearer.id)
+        ?.canSeeLocation,
+  );
+  return isAlertActive(alert) || canSeeLocation ? alert.position : null;
+}
+
 export function AlertDetails({alert}: {alert: Alert}): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatDateTime, formatAge} = useTimeFormat();
-  const {type, wearer, occurredAt, position, emergencyNote} = alert;
+  const {type, wearer, occurredAt, emergencyNote} = alert;
+  const position = useVisiblePosition(alert);
   const name = wearer.displayName;
   const isUrgent = isEmergency(alert);
   const canAcknowledge = useAppSelector(
     state => isAlertActive(alert) && !selectHasAcknowledged(state, alert),
   );
+  const {isCompact} = useLayout();
+  const areCallsPinned = isUrgent && !isCompact;
+  const callActions = <CallActions wearerPhone={wearer.phone} />;
+  // The calls come last, so that they do not move under a second tap on Acknowledge.
+  const footer = (canAcknowledge || areCallsPinned) && (
+    <>
+      {canAcknowledge && <AcknowledgeActions alert={alert} />}
+      {areCallsPinned && callActions}
+    </>
+  );
+
   return (
     <Screen
       // Remounting scrolls back to the top, where the outcome appears.
@@ -96,7 +121,7 @@ export function AlertDetails({alert}: {alert: Alert}): ReactNode {
           subtitle={`${formatDateTime(occurredAt)} · ${formatAge(occurredAt)}`}
         />
       }
-      footer={canAcknowledge && <AcknowledgeActions alert={alert} />}>
+      footer={footer}>
       {!isAlertActive(alert) && <ResolutionCard alert={alert} />}
       {isAlertActive(alert) && !isUrgent && (
         <Notice tone="info" title={t('guardianAlert.testNotice')} />
@@ -104,6 +129,7 @@ export function AlertDetails({alert}: {alert: Alert}): ReactNode {
       {isUrgent && alert.harnessRisk && (
         <HarnessWarning dropHeightM={alert.dropHeightM} />
       )}
+      {isUrgent && !areCallsPinned && <Card>{callActions}</Card>}
       {position && (
         <PositionCard
           position={position}

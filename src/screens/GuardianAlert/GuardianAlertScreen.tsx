@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {selectAlerts} from '../../core/serverData/selectors';
 import {useGuardianManager} from '../../hooks/useRuntime';
@@ -9,9 +8,8 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/routes';
 import {useGetAlertQuery} from '../../services/alerts.api';
 import {getApiErrorCode} from '../../services/apiError';
-import {HomeButton} from '../shared/HomeButton';
 import {LoadState} from '../shared/LoadState';
-import {Screen} from '../shared/Screen';
+import {MessageScreen} from '../shared/MessageScreen';
 import {AlertDetails} from './AlertDetails';
 
 /** Fetches an alert that the serverData slice does not hold. */
@@ -19,16 +17,13 @@ function MissingAlert({alertId}: {alertId: string}): ReactNode {
   const {t} = useTranslation();
   const query = useGetAlertQuery(alertId, {refetchOnMountOrArgChange: true});
   return (
-    <Screen title={t('alert.titles.unknown')}>
-      <Card>
-        {getApiErrorCode(query.error) === 'not_found' ? (
-          <EmptyState icon="bell-off" title={t('alert.unavailable')} />
-        ) : (
-          <LoadState query={query} />
-        )}
-        <HomeButton />
-      </Card>
-    </Screen>
+    <MessageScreen title={t('alert.titles.unknown')}>
+      {getApiErrorCode(query.error) === 'not_found' ? (
+        <EmptyState icon="bell-off" title={t('alert.unavailable')} />
+      ) : (
+        <LoadState query={query} />
+      )}
+    </MessageScreen>
   );
 }
 

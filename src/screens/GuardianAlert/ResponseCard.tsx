@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isAlertActive, isEmergency, type Alert} from '../../../domain/alert';
 import {AppText} from '../../components/AppText';
-import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {LiveText} from '../../components/LiveText';
@@ -10,7 +9,6 @@ import {SplitRow} from '../../components/SplitRow';
 import {selectHasAcknowledged} from '../../core/urgentAlerts';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
-import {CallButton, EmergencyCallButton} from '../shared/CallButton';
 import {ResolveButton} from '../shared/ResolveButton';
 import {useAlertAction} from './useAlertAction';
 
@@ -40,14 +38,6 @@ export function ResponseCard({alert}: {alert: Alert}): ReactNode {
       ))}
       {isEmergency(alert) && hasAcknowledged && (
         <LiveText variant="small">{t('guardianAlert.acknowledged')}</LiveText>
-      )}
-      {isActive && (
-        <ButtonRow>
-          {wearer.phone !== null && (
-            <CallButton phone={wearer.phone} label={t('wearers.call')} />
-          )}
-          {isEmergency(alert) && <EmergencyCallButton variant="secondary" />}
-        </ButtonRow>
       )}
       {isActive && hasAcknowledged && (
         <ResolveButton

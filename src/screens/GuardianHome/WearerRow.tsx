@@ -11,11 +11,11 @@ import {selectWearerEmergency} from '../../core/urgentAlerts';
 import {useAlertOpener} from '../../hooks/useAlertOpener';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
+import {useWearerChips} from '../../hooks/useWearerChips';
 import {useAppNavigation} from '../../navigation/routes';
 import {COLORS, SPACING} from '../../theme';
 import {useLayout} from '../../theme/layout';
 import {describeResponse} from '../shared/describeResponse';
-import {useWearerChips} from '../../hooks/useWearerChips';
 
 function useDetails(
   {vest, lastSeenAt}: Wearer,

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {CardSegment} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
+import {useAction} from '../../hooks/useAction';
 import {useRefresh} from '../../hooks/useRefresh';
 import type {RouteProps} from '../../navigation/routes';
 import {useGetHistoryInfiniteQuery} from '../../services/events.api';
@@ -22,7 +23,7 @@ export function HistoryScreen({route}: RouteProps<'History'>): ReactNode {
     [currentData],
   );
   const emptyKey = filter.type || filter.wearerId ? 'noMatch' : 'empty';
-  const fetchNextPage = (): void => void query.fetchNextPage();
+  const [fetchNextPage] = useAction(() => query.fetchNextPage().unwrap());
 
   return (
     <ListScreen

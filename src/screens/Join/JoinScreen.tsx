@@ -38,7 +38,9 @@ function RequestStatus({linkId}: {linkId: string}): ReactNode {
         })}
         message={t(`join.${status}.message`)}
       />
-      <ProblemNotices problems={['guardianAlarmDenied']} />
+      {status !== 'declined' && (
+        <ProblemNotices problems={['guardianAlarmDenied']} />
+      )}
       <HomeButton />
       <Button
         variant="link"

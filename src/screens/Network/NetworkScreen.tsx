@@ -15,12 +15,39 @@ import {useRefresh} from '../../hooks/useRefresh';
 import {useWearerManagers} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
 import {useAppNavigation} from '../../navigation/routes';
+import {useLayout} from '../../theme/layout';
 import {ServerDataLoadState} from '../shared/LoadState';
 import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
 import {CodeCard} from './CodeCard';
 import {GuardianItem} from './GuardianItem';
 import {RequestItem} from './RequestItem';
+
+function Requests({isFull}: {isFull: boolean}): ReactNode {
+  const {t} = useTranslation();
+  const pendingLinks = useAppSelector(selectPendingLinks);
+  return (
+    <>
+      {isFull && (
+        <Notice
+          tone="warning"
+          title={t('network.limit.title', {maxCount: MAX_ACTIVE_GUARDIANS})}
+          message={t('network.limit.message')}
+        />
+      )}
+      {pendingLinks.length > 0 && (
+        <Card title={t('network.requests')}>
+          {pendingLinks.map((link, index) => (
+            <Fragment key={link.id}>
+              {index > 0 && <Divider />}
+              <RequestItem link={link} canApprove={!isFull} />
+            </Fragment>
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
 
 function GuardiansCard({links}: {links: Link[]}): ReactNode {
   const {t} = useTranslation();
@@ -83,30 +110,15 @@ function TestAlertCard(): ReactNode {
 export function NetworkScreen(): ReactNode {
   const {t} = useTranslation();
   const activeLinks = useAppSelector(selectActiveLinks);
-  const pendingLinks = useAppSelector(selectPendingLinks);
+  const {isCompact} = useLayout();
   const activeCount = activeLinks?.length ?? 0;
-  const isFull = activeCount >= MAX_ACTIVE_GUARDIANS;
   return (
     <Screen title={t('network.title')} refresh={useRefresh()}>
       <ProblemNotices problems={['offline']} />
-      <CodeCard />
-      {isFull && (
-        <Notice
-          tone="warning"
-          title={t('network.limit.title', {maxCount: MAX_ACTIVE_GUARDIANS})}
-          message={t('network.limit.message')}
-        />
-      )}
-      {pendingLinks.length > 0 && (
-        <Card title={t('network.requests')}>
-          {pendingLinks.map((link, index) => (
-            <Fragment key={link.id}>
-              {index > 0 && <Divider />}
-              <RequestItem link={link} canApprove={!isFull} />
-            </Fragment>
-          ))}
-        </Card>
-      )}
+      {!isCompact && <CodeCard />}
+      <Requests isFull={activeCount >= MAX_ACTIVE_GUARDIANS} />
+      {/* Above, it would push a request off the first screenful. */}
+      {isCompact && <CodeCard />}
       {activeLinks ? (
         <GuardiansCard links={activeLinks} />
       ) : (

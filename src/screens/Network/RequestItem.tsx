@@ -1,9 +1,11 @@
+import {formatIncompletePhoneNumber} from 'libphonenumber-js';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Link, LinkPermissions} from '../../../domain/link';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
+import {SplitRow} from '../../components/SplitRow';
 import {ToggleRow} from '../../components/ToggleRow';
 import {useLinkUpdate} from '../../hooks/useLinkUpdate';
 
@@ -16,7 +18,7 @@ interface RequestItemProps {
 
 export function RequestItem({link, canApprove}: RequestItemProps): ReactNode {
   const {t} = useTranslation();
-  const name = link.guardian.displayName;
+  const {displayName: name, phone} = link.guardian;
   const [approveLink, isApproving] = useLinkUpdate(link.id);
   const [declineLink, isDeclining] = useLinkUpdate(link.id);
   const [permissions, setPermissions] = useState<LinkPermissions>({
@@ -35,7 +37,15 @@ export function RequestItem({link, canApprove}: RequestItemProps): ReactNode {
 
   return (
     <>
-      <AppText variant="strong">{name}</AppText>
+      <SplitRow>
+        <AppText variant="strong">{name}</AppText>
+        {/* Anyone who has the code can ask under a familiar name. */}
+        {phone !== null && (
+          <AppText variant="small">
+            {formatIncompletePhoneNumber(phone)}
+          </AppText>
+        )}
+      </SplitRow>
       {canApprove ? (
         <>
           {PERMISSION_NAMES.map(permission => (

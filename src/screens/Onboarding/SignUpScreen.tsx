@@ -52,6 +52,7 @@ export function SignUpScreen({navigation}: RouteProps<'SignUp'>): ReactNode {
         <FormField form={form} name="password" kind="initialPassword" />
         <AppText variant="strong">{t('onboarding.signUp.role')}</AppText>
         <RadioGroup
+          firstOptionRef={input => form.registerInput('role', input)}
           label={t('onboarding.signUp.role')}
           options={ROLES.map(role => ({
             value: role,
@@ -72,6 +73,7 @@ export function SignUpScreen({navigation}: RouteProps<'SignUp'>): ReactNode {
           onPress={() => navigation.navigate('Terms')}
         />
         <ChoiceRow
+          ref={input => form.registerInput('consent', input)}
           role="checkbox"
           label={t('onboarding.signUp.consent')}
           isChecked={form.values.consent}

@@ -39,8 +39,11 @@ export function ConfirmEmailScreen(): ReactNode {
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [requestCode, isRequesting] = useAction(async () => {
     await requestEmailCode().unwrap();
+    // The first request reveals the code field, which a toast could cover.
+    if (isCodeSent) {
+      showToast('info', t('settings.email.codeSent'));
+    }
     setIsCodeSent(true);
-    showToast('info', t('settings.email.codeSent'));
   });
   return (
     <Screen title={t('settings.email.title')}>

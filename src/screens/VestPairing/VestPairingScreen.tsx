@@ -1,6 +1,5 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -12,6 +11,7 @@ import {useProblemFix} from '../../hooks/useProblemFix';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
 import {ArmToggle} from '../shared/ArmToggle';
+import {ForceQuitNotice} from '../shared/ForceQuitNotice';
 import {HomeButton} from '../shared/HomeButton';
 import {ProblemNotices} from '../shared/ProblemNotices';
 import {Screen} from '../shared/Screen';
@@ -69,12 +69,13 @@ function ActivationStep({vest}: {vest: PairedVest}): ReactNode {
   const {t} = useTranslation();
   return (
     <>
-      <EmptyState icon="shirt" tone="success" title={t('pairing.paired')} />
-      <VestFacts vest={vest} />
+      <EmptyState
+        icon="shirt"
+        tone="success"
+        title={t('pairing.paired')}
+        message={t(vest.armed ? 'pairing.activated' : 'pairing.activateHint')}
+      />
       <ArmToggle label={t('pairing.activate')} />
-      <AppText variant="small">
-        {t(vest.armed ? 'pairing.activated' : 'pairing.activateHint')}
-      </AppText>
       {vest.armed && (
         <ProblemNotices
           problems={[
@@ -84,6 +85,7 @@ function ActivationStep({vest}: {vest: PairedVest}): ReactNode {
           ]}
         />
       )}
+      {vest.armed && <ForceQuitNotice />}
     </>
   );
 }
@@ -113,6 +115,11 @@ export function VestPairingScreen(): ReactNode {
           label={t(vest?.armed ? 'common.goHome' : 'common.notNow')}
         />
       </Card>
+      {vest && (
+        <Card title={t('vest.title')}>
+          <VestFacts vest={vest} />
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -1,28 +1,25 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SECOND_MS} from '../../../domain/time';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {EmptyState} from '../../components/EmptyState';
 import {IconText} from '../../components/IconText';
 import {TitleHero} from '../../components/TitleHero';
-import {deriveAlertStage} from '../../core/wearerAlertStage';
+import {isWearerAlertRunning} from '../../core/urgentAlerts';
 import {
   isAlarmSounding,
   isWearerAlertClosed,
   type WearerAlert,
 } from '../../core/wearerAlerts';
-import {useNow} from '../../hooks/useNow';
+import {useAlertStage} from '../../hooks/useAlertStage';
 import {useWearerManagers} from '../../hooks/useRuntime';
-import {formatAckNames} from '../../managers/alerts/formatAckNames';
-import {HomeButton} from '../shared/HomeButton';
+import {MessageScreen} from '../shared/MessageScreen';
 import {ResolveButton} from '../shared/ResolveButton';
 import {Screen} from '../shared/Screen';
 import {DeliveryCard} from './DeliveryCard';
 import {describePosition} from './describePosition';
 import {OtherHelpCard} from './OtherHelpCard';
-import {isWearerAlertRunning} from '../../core/urgentAlerts';
 
 function EndAlertButton({alert}: {alert: WearerAlert}): ReactNode {
   const {t} = useTranslation();
@@ -54,32 +51,23 @@ function EndAlertButton({alert}: {alert: WearerAlert}): ReactNode {
 export function AlertProgress({alert}: {alert: WearerAlert}): ReactNode {
   const {t} = useTranslation();
   const {silenceAlarm} = useWearerManagers().alertManager;
-  const stage = deriveAlertStage(alert, useNow(SECOND_MS));
+  const {stage, title, message} = useAlertStage(alert);
   const {serverAlert} = alert;
   const isTest = alert.type === 'test';
   const needsOtherHelp = stage !== alert.phase;
-  const textOptions = {
-    context: isTest ? 'test' : undefined,
-    names: serverAlert ? formatAckNames(serverAlert) : '',
-  };
   const screenTitle = t(`alert.titles.${alert.type}`);
-  const title = t(`wearerAlert.stages.${stage}.title`, textOptions);
-  const message = t(`wearerAlert.stages.${stage}.message`, textOptions);
 
   if (!isWearerAlertRunning(alert)) {
     const isClosed = isWearerAlertClosed(alert);
     return (
-      <Screen title={screenTitle}>
-        <Card>
-          <EmptyState
-            icon={isClosed ? 'check' : 'hourglass'}
-            tone={isClosed ? 'success' : 'warning'}
-            title={title}
-            message={message}
-          />
-          <HomeButton />
-        </Card>
-      </Screen>
+      <MessageScreen title={screenTitle}>
+        <EmptyState
+          icon={isClosed ? 'check' : 'hourglass'}
+          tone={isClosed ? 'success' : 'warning'}
+          title={title}
+          message={message}
+        />
+      </MessageScreen>
     );
   }
   return (

@@ -29,8 +29,6 @@ const TICK_INTERVAL_MS = 250;
 const ANNOUNCEMENT_INTERVAL_S = 10;
 const MIN_RING_SIZE = 122;
 const MAX_RING_SIZE = 250;
-/** The height that the text above and below the ring needs. */
-const TEXT_HEIGHT = 180;
 const TEXT_PROPS = {color: COLORS.white, maxScale: 1.3, isCentered: true};
 
 /** Speaks the time that remained when it mounted. */
@@ -61,7 +59,9 @@ function Timer({
 }: TimerProps): ReactNode {
   const {t} = useTranslation();
   const {isCompact} = useLayout();
-  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const [ringSize, setRingSize] = useState(
+    isCompact ? MIN_RING_SIZE : MAX_RING_SIZE,
+  );
 
   function describeRecipients(): string {
     if (guardianCount === 0) {
@@ -79,8 +79,7 @@ function Timer({
     <ScrollView
       tabIndex={0}
       style={styles.fill}
-      contentContainerStyle={[styles.body, !isCompact && styles.spacious]}
-      onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}>
+      contentContainerStyle={[styles.body, !isCompact && styles.spacious]}>
       <View>
         <LiveText
           role="heading"
@@ -91,16 +90,17 @@ function Timer({
         </LiveText>
         <AppText {...TEXT_PROPS}>{describeRecipients()}</AppText>
       </View>
-      <RingGauge
-        size={Math.max(
-          MIN_RING_SIZE,
-          Math.min(MAX_RING_SIZE, bodyHeight - TEXT_HEIGHT),
-        )}
-        fraction={seconds && (seconds * SECOND_MS) / COUNTDOWN_MS[alert.type]}
-        color={COLORS.danger}
-        value={String(seconds)}
-        caption={t('wearerAlert.countdown.seconds', {count: seconds})}
-      />
+      <View
+        style={styles.ringArea}
+        onLayout={event => setRingSize(event.nativeEvent.layout.height)}>
+        <RingGauge
+          size={Math.max(MIN_RING_SIZE, ringSize)}
+          fraction={seconds && (seconds * SECOND_MS) / COUNTDOWN_MS[alert.type]}
+          color={COLORS.danger}
+          value={String(seconds)}
+          caption={t('wearerAlert.countdown.seconds', {count: seconds})}
+        />
+      </View>
       <View style={styles.position}>
         <Icon name="map-pin" size={20} color={COLORS.white} />
         <AppText {...TEXT_PROPS}>{describePosition(alert, t)}</AppText>
@@ -170,6 +170,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
   },
+  ringArea: {flexGrow: 1, height: MIN_RING_SIZE, maxHeight: MAX_RING_SIZE},
   actions: {gap: SPACING.md, padding: SPACING.md},
   spacious: {gap: SPACING.lg, padding: SPACING.lg},
   position: {

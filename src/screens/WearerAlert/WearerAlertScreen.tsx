@@ -1,13 +1,11 @@
 import {usePreventRemove} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {selectWearerAlert} from '../../core/wearerAlerts';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/routes';
-import {HomeButton} from '../shared/HomeButton';
-import {Screen} from '../shared/Screen';
+import {MessageScreen} from '../shared/MessageScreen';
 import {AlertProgress} from './AlertProgress';
 import {Countdown} from './Countdown';
 
@@ -23,12 +21,9 @@ export function WearerAlertScreen({
 
   if (!alert) {
     return (
-      <Screen title={t('alert.titles.unknown')}>
-        <Card>
-          <EmptyState icon="bell-off" title={t('alert.unavailable')} />
-          <HomeButton />
-        </Card>
-      </Screen>
+      <MessageScreen title={t('alert.titles.unknown')}>
+        <EmptyState icon="bell-off" title={t('alert.unavailable')} />
+      </MessageScreen>
     );
   }
   const Phase = isCountingDown ? Countdown : AlertProgress;

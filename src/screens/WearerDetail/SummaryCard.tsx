@@ -10,11 +10,11 @@ import {Notice} from '../../components/Notice';
 import {selectActiveAlerts} from '../../core/serverData/selectors';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
+import {useWearerChips} from '../../hooks/useWearerChips';
 import {SPACING} from '../../theme';
 import {AlertNotice} from '../shared/AlertNotice';
 import {CallButton} from '../shared/CallButton';
 import {ProblemNotices} from '../shared/ProblemNotices';
-import {useWearerChips} from '../../hooks/useWearerChips';
 import {VestProblemNotices} from '../shared/VestProblemNotices';
 
 export function SummaryCard({wearer}: {wearer: Wearer}): ReactNode {

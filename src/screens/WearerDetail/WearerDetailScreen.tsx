@@ -7,8 +7,8 @@ import {useRefresh} from '../../hooks/useRefresh';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/routes';
 import {ActivityCard} from '../shared/activity/ActivityCard';
-import {HomeButton} from '../shared/HomeButton';
 import {ServerDataLoadState} from '../shared/LoadState';
+import {MessageScreen} from '../shared/MessageScreen';
 import {RemoveLinkButton} from '../shared/RemoveLinkButton';
 import {Screen} from '../shared/Screen';
 import {VestFacts} from '../shared/VestFacts';
@@ -27,21 +27,18 @@ export function WearerDetailScreen({
 
   if (!wearer) {
     return (
-      <Screen title={t('wearers.detailTitle')}>
-        <Card>
-          {wearers ? (
-            <EmptyState
-              icon="user-x"
-              tone="neutral"
-              title={t('wearers.removed.title')}
-              message={t('wearers.removed.message')}
-            />
-          ) : (
-            <ServerDataLoadState />
-          )}
-          <HomeButton />
-        </Card>
-      </Screen>
+      <MessageScreen title={t('wearers.detailTitle')}>
+        {wearers ? (
+          <EmptyState
+            icon="user-x"
+            tone="neutral"
+            title={t('wearers.removed.title')}
+            message={t('wearers.removed.message')}
+          />
+        ) : (
+          <ServerDataLoadState />
+        )}
+      </MessageScreen>
     );
   }
 
