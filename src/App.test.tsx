@@ -192,6 +192,31 @@ describe('when signed in', () => {
     expectNoText(/armed/i);
   });
 
+  test('History reports an older page that failed to load', async () => {
+    await runAction(() => wearer.phone.vest.state.setState({armed: false}));
+    wearer.network.interceptRequests((config, forwardRequest) => {
+      config.params = {...config.params, limit: 1};
+      return config.params.cursor
+        ? createErrorResponse('internal_error')
+        : forwardRequest();
+    });
+    await pressButtons('History', 'Show older events');
+
+    ['Disarmed', /Something went wrong/].forEach(expectText);
+  });
+
+  test('Profile asks for the country code when the locale has no region, then saves', async () => {
+    wearer.phone.settings.setState({locale: 'en'});
+    await pressButtons('Settings', 'Profile');
+    await fillFields({'Phone number (optional)': '06 39 98 00 04'});
+    await pressButtons('Save');
+    expectText(/with its country code/);
+
+    await fillFields({'Phone number (optional)': '0033 6 39 98 00 04'});
+    await pressButtons('Save');
+    expect((await wearer.callApi('GET /me')).phone).toBe('+33639980004');
+  });
+
   test('sign-out warns of an armed vest and of unsent events, and only then', async () => {
     await pressButtons('Settings', 'Sign out');
     expectText(/Your vest is armed/);

@@ -207,6 +207,25 @@ describe('an open Alert screen', () => {
   });
 });
 
+test('a resolved alert loses its position when canSeeLocation is revoked', async () => {
+  const setPermission = canSeeLocation =>
+    runAction(() =>
+      wearer.callApi(`PATCH /links/${link.id}`, {canSeeLocation}),
+    );
+  await setPermission(true);
+  await runAction(async () =>
+    wearer.callApi(`POST /alerts/${await simulateFall(30_000)}/cancel`),
+  );
+  await pressButtons('History', 'Fall');
+  expectText('48.85661, 2.35222');
+
+  await pressButtons('Back');
+  await setPermission(false);
+  await pressButtons('Fall');
+  expectText('All clear: it was a false alarm');
+  expectNoText('48.85661, 2.35222');
+});
+
 test('an alert says "Location unavailable" until the position arrives', async () => {
   wearer.phone.geolocation.state.setState({hasSignal: false});
   await runAction(simulateFall, 30_000);

@@ -176,6 +176,16 @@ test('with no guardian, says that nobody is alerted and offers "Call 112"', asyn
   expect(getLastSystemCall(wearer).argument).toBe('tel:112');
 });
 
+test('with no guardian and no connection, still says that there is no guardian', async () => {
+  await runAction(() =>
+    wearer.callApi(`PATCH /links/${link.id}`, {status: 'removed'}),
+  );
+  await runAction(() => wearer.network.setOffline(true));
+  await runAction(simulateFall, 40_000);
+
+  expectText(/You have no guardian/);
+});
+
 test("shows the guardian's receipt, then the acknowledgement", async () => {
   guardian.network.setOffline(true);
   await runAction(simulateFall, 30_000);
@@ -208,6 +218,18 @@ test('after 2 min with no answer, says so and puts the calls and the SMS first',
     'Call Claire Martin',
     'Your guardians',
   ]);
+});
+
+test('Home does not say that help is coming after an acknowledged test', async () => {
+  await runAction(() =>
+    wearer.getManagers().wearer.alertManager.raiseAlert('test'),
+  );
+  await runAction(() =>
+    guardian.acknowledgeAlert(wearer.getWearerAlerts()[0].id),
+  );
+  await pressButtons('Back');
+
+  ['A test alert is open', 'The test worked'].forEach(expectText);
 });
 
 test('a silenced alert stays open, and can be reopened from Home and resolved', async () => {
