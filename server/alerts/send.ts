@@ -3,7 +3,7 @@ import {
   FAST_REPEAT_INTERVAL_MS,
   TEST_ALERT_DURATION_MS,
 } from '../../domain/alertSchedule';
-import {toIsoTime, type IsoTime} from '../../domain/time';
+import {toIsoTime} from '../../domain/time';
 import {getIds} from '../collections';
 import type {ServerContext} from '../context';
 import type {Connection} from '../db/pool';

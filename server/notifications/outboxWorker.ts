@@ -30,8 +30,8 @@ const MAX_CONCURRENT_ATTEMPTS = 50;
 /**
  * Renewed during an attempt, so it is how long a crash delays a notification.
  */
-const LEASE_MS = 5 * SECOND_MS;
-const FIRST_RETRY_DELAY_MS = 4 * SECOND_MS;
+const LEASE_MS = 4 * SECOND_MS;
+const FIRST_RETRY_DELAY_MS = LEASE_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const RETRY_DURATION_MS = DAY_MS;
 const SHUTDOWN_TIMEOUT_MS = 2 * SECOND_MS;
@@ -81,10 +81,14 @@ const claimRows = defineStatement(
 );
 type ClaimedRow = Awaited<ReturnType<typeof claimRows>>[number];
 
+/** Never moves `dueAt` back: a lease renewal can arrive after the retry time. */
 const postponeRows = defineStatement(
   'postpone_outbox_rows',
   (db, {ids, dueAt}: Placeholders<{ids: string[]; dueAt: IsoTime}>) =>
-    db.update(outbox).set({dueAt}).where(isAnyOf(outbox.id, ids)),
+    db
+      .update(outbox)
+      .set({dueAt: sql`greatest(${outbox.dueAt}, ${dueAt})`})
+      .where(isAnyOf(outbox.id, ids)),
 );
 
 const deleteRows = defineStatement(
