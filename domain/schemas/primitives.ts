@@ -17,7 +17,7 @@ import {validateInput} from './validation';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const ISO_TIME_PATTERN =
-  /^[1-9]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+  /^[1-9]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
 
 /** Counts code points, so that a character outside the BMP counts as one. */
 export function countCharacters(text: string): number {
@@ -68,6 +68,11 @@ export function allowEmpty(
   return schema
     .nullable()
     .transform((text: unknown) => (text === '' ? null : text));
+}
+
+/** Reads null as absent, since many serializers write it for an unset field. */
+export function ignoreNull(schema: StringSchema): StringSchema {
+  return schema.transform((text: unknown) => text ?? undefined);
 }
 
 export function createEnumSchema<const Value extends string>(

@@ -157,6 +157,34 @@ test('accepts null for the optional fields of a ticket', () => {
 });
 
 describe('events', () => {
+  test('reads null in an optional field as absent', () => {
+    const nullFields = {
+      detail: null,
+      position: null,
+      dropHeightM: null,
+      cancelledAt: null,
+    };
+    expect(validateFall(nullFields).value).toEqual(fallInput);
+  });
+
+  test('accepts a time offset without a colon', () => {
+    const {value} = validateFall({occurredAt: '2027-03-01T11:00:00.000+0100'});
+    expect(Date.parse(value.occurredAt)).toBe(Date.parse(fallInput.occurredAt));
+  });
+
+  test('names the coordinates of a fix at 0,0', () => {
+    const fix = {
+      id: fallInput.id,
+      lat: 0,
+      lng: 0,
+      accuracyM: 5,
+      recordedAt: fallInput.occurredAt,
+    };
+    expect(validateInput(uploadSchemas.fixSchema, fix).message).toBe(
+      'lat,lng is out of range',
+    );
+  });
+
   test.each([{lat: 999, lng: 2}, {lat: 0, lng: 0}, {lat: '48'}, null])(
     'drops the position %j and keeps the fall',
     coordinates => {

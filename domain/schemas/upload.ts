@@ -1,4 +1,10 @@
-import {array, type ArraySchema, type AnyObject} from 'yup';
+import {
+  array,
+  type ArraySchema,
+  type AnyObject,
+  type TestContext,
+  type ValidationError,
+} from 'yup';
 import {ALERT_OUTCOMES} from '../alert';
 import {EVENT_TYPES, MAX_EVENTS_PER_BATCH, SEVERITIES} from '../event';
 import {MAX_FIXES_PER_BATCH} from '../position';
@@ -15,11 +21,13 @@ import {
   createTextSchema,
   discardInvalid,
   idSchema,
+  ignoreNull,
   timeSchema,
 } from './primitives';
 
 const MAX_ACCURACY_M = 1_000_000;
 const MAX_DROP_HEIGHT_M = 1000;
+const MAX_DETAIL_LENGTH = 200;
 const MAX_FAULT_COUNT = 16;
 
 const requiredTimeSchema = timeSchema.required('required');
@@ -35,8 +43,15 @@ const positionFields = {
 };
 
 /** Location providers report 0,0 when they have no fix. */
-function hasCoordinates(position?: {lat: number; lng: number}): boolean {
-  return position?.lat !== 0 || position.lng !== 0;
+function checkCoordinates(
+  position: {lat: number; lng: number} | undefined,
+  {path, createError}: TestContext,
+): true | ValidationError {
+  return (
+    position?.lat !== 0 ||
+    position.lng !== 0 ||
+    createError({path: path || 'lat,lng', message: 'out_of_range'})
+  );
 }
 
 /** Checks only the size: each item is validated and answered separately. */
@@ -52,14 +67,13 @@ function createBatchSchema(
 
 export const positionSchema = createObjectSchema(positionFields).test(
   'coordinates',
-  'out_of_range',
-  hasCoordinates,
+  checkCoordinates,
 );
 
 export const fixSchema = createObjectSchema({
   id: idSchema.required('required'),
   ...positionFields,
-}).test('coordinates', 'out_of_range', hasCoordinates);
+}).test('coordinates', checkCoordinates);
 
 export const fixBatchSchema = createObjectSchema({
   fixes: createBatchSchema(MAX_FIXES_PER_BATCH),
@@ -74,10 +88,10 @@ export const eventInputSchema = createObjectSchema({
   type: createEnumSchema(EVENT_TYPES).required('required'),
   severity: createEnumSchema(SEVERITIES).required('required'),
   occurredAt: requiredTimeSchema,
-  detail: createTextSchema(200),
+  detail: ignoreNull(createTextSchema(MAX_DETAIL_LENGTH)),
   position: discardInvalid(positionSchema),
   dropHeightM: discardInvalid(dropHeightSchema),
-  cancelledAt: timeSchema,
+  cancelledAt: ignoreNull(timeSchema),
 });
 
 export const eventBatchSchema = createObjectSchema({
