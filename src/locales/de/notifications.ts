@@ -13,7 +13,7 @@ export const notifications: Translation['notifications'] = {
       'Sie haben keinen Helfer. Niemand wird alarmiert. Tippen Sie hier, um die {{number}} anzurufen.',
     acknowledgedTitle: 'Hilfe ist unterwegs',
     acknowledged: 'Übernommen von {{names}}',
-    cancelAlert: 'Mir geht es gut',
+    cancelAlert: 'Alles gut',
     sendAlert: 'Jetzt Hilfe rufen',
     silenceAlarm: 'Ton stoppen',
   },

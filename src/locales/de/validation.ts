@@ -13,7 +13,7 @@ export const validation: Translation['validation'] = {
   invalid_character:
     'Ein Zeichen lässt sich nicht speichern. Geben Sie den Text neu ein.',
   too_long: 'Der Text ist zu lang. Bitte kürzen Sie ihn.',
-  email_invalid: 'Geben Sie eine E-Mail-Adresse ein, etwa name@example.org.',
+  email_invalid: 'Geben Sie die ganze E-Mail-Adresse ein, mit dem Zeichen @.',
   password_too_short: 'Dieses Passwort ist zu kurz.',
   password_incorrect: 'Das ist nicht Ihr aktuelles Passwort.',
   phone_invalid:

@@ -14,10 +14,10 @@ export const wearerAlert: Translation['wearerAlert'] = {
     announcement_other: 'Noch {{count}} Sekunden zum Abbrechen.',
   },
   cancel: {
-    label: 'Mir geht es gut – abbrechen',
+    label: 'Alles gut – abbrechen',
     question: 'Alarm abbrechen?',
     explanation: 'Tun Sie das nur, wenn Sie keine Hilfe brauchen.',
-    confirm: 'Ja, mir geht es gut',
+    confirm: 'Ja, alles gut',
   },
   stages: {
     countdown: {

@@ -13,7 +13,7 @@ export const validation: Record<ValidationCode, string> = {
   invalid_character:
     'This contains a character that cannot be saved. Type it again.',
   too_long: 'This is too long. Please shorten it.',
-  email_invalid: 'Enter an e-mail address, such as name@example.org.',
+  email_invalid: 'Enter an e-mail address in full, with its @ sign.',
   password_too_short: 'This password is too short.',
   password_incorrect: 'This is not your current password.',
   phone_invalid: 'Enter a complete phone number, or leave this empty.',

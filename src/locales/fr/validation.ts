@@ -13,7 +13,7 @@ export const validation: Translation['validation'] = {
   invalid_character:
     'Un caractère ne peut pas être enregistré. Saisissez le texte de nouveau.',
   too_long: 'Ce texte est trop long. Veuillez le raccourcir.',
-  email_invalid: 'Saisissez une adresse e-mail, comme nom@example.org.',
+  email_invalid: 'Saisissez l’adresse e-mail en entier, avec le signe @.',
   password_too_short: 'Ce mot de passe est trop court.',
   password_incorrect: 'Ce n’est pas votre mot de passe actuel.',
   phone_invalid: 'Saisissez un numéro complet ou laissez ce champ vide.',

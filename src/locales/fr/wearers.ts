@@ -2,8 +2,8 @@ import type {Translation} from '../en';
 
 export const wearers: Translation['wearers'] = {
   okShare: '{{okCount}} sur {{totalCount}}',
-  okCaption_one: 'va bien',
-  okCaption_other: 'vont bien',
+  okCaption_one: 'est OK',
+  okCaption_other: 'sont OK',
   alertCaption_one: 'Alerte',
   alertCaption_other: 'Alertes',
   toCheck: 'À vérifier',

@@ -19,7 +19,7 @@ export function ResponseCard({alert}: {alert: Alert}): ReactNode {
   const hasAcknowledged = useAppSelector(state =>
     selectHasAcknowledged(state, alert),
   );
-  const {id: alertId, acks, wearer} = alert;
+  const {id: alertId, acks} = alert;
   const isActive = isAlertActive(alert);
   if (!isActive && acks.length === 0) {
     return null;

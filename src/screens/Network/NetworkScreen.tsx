@@ -112,13 +112,14 @@ export function NetworkScreen(): ReactNode {
   const activeLinks = useAppSelector(selectActiveLinks);
   const {isCompact} = useLayout();
   const activeCount = activeLinks?.length ?? 0;
+  const requests = <Requests isFull={activeCount >= MAX_ACTIVE_GUARDIANS} />;
   return (
     <Screen title={t('network.title')} refresh={useRefresh()}>
       <ProblemNotices problems={['offline']} />
-      {!isCompact && <CodeCard />}
-      <Requests isFull={activeCount >= MAX_ACTIVE_GUARDIANS} />
-      {/* Above, it would push a request off the first screenful. */}
-      {isCompact && <CodeCard />}
+      {/* The code would push a request off the first screenful. */}
+      {isCompact && requests}
+      <CodeCard />
+      {!isCompact && requests}
       {activeLinks ? (
         <GuardiansCard links={activeLinks} />
       ) : (
