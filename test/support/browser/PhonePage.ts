@@ -7,6 +7,17 @@ export class PhonePage {
     readonly account,
   ) {}
 
+  async installApp(previewUrl) {
+    await this.page.goto(
+      `${previewUrl}phone.html?phone=${crypto.randomUUID()}`,
+    );
+  }
+
+  /** Skips the screens, grants every permission and arms a wearer's vest. */
+  signIn(login) {
+    return this.page.evaluate(input => window.simulator.signIn(input), login);
+  }
+
   getText(text, options = {}) {
     return this.page
       .getByText(text, options)
@@ -52,6 +63,26 @@ export class PhonePage {
       ([standInName, changes]) =>
         window.simulator.phone[standInName].state.setState(changes),
       [name, state],
+    );
+  }
+
+  setDeviceSettings(settings) {
+    return this.page.evaluate(
+      changes => window.simulator.phone.settings.setState(changes),
+      settings,
+    );
+  }
+
+  /** The preview treats any write to the settings as a return to the app. */
+  foregroundApp() {
+    return this.setDeviceSettings({});
+  }
+
+  pressNotification(target) {
+    return this.page.evaluate(
+      notification =>
+        window.simulator.phone.notifications.pressNotification(notification),
+      {target},
     );
   }
 

@@ -42,14 +42,9 @@ export const test = baseTest.extend({
       contexts.push(context);
       context.on('weberror', error => pageErrors.push(error.error()));
       const phone = new PhonePage(await context.newPage(), account);
-      await phone.page.goto(
-        `${server.previewUrl}phone.html?phone=${crypto.randomUUID()}`,
-      );
+      await phone.installApp(server.previewUrl);
       if (account) {
-        await phone.page.evaluate(
-          login => window.simulator.signIn(login),
-          account.login,
-        );
+        await phone.signIn(account.login);
       }
       return phone;
     });
