@@ -30,8 +30,9 @@ const MAX_CONCURRENT_ATTEMPTS = 50;
 /**
  * Renewed during an attempt, so it is how long a crash delays a notification.
  */
-const LEASE_MS = 4 * SECOND_MS;
-const FIRST_RETRY_DELAY_MS = LEASE_MS;
+const LEASE_MS = 3 * SECOND_MS;
+/** Longer than the lease, since `postponeRows` keeps the later time. */
+const FIRST_RETRY_DELAY_MS = 4 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const RETRY_DURATION_MS = DAY_MS;
 const SHUTDOWN_TIMEOUT_MS = 2 * SECOND_MS;
@@ -81,7 +82,7 @@ const claimRows = defineStatement(
 );
 type ClaimedRow = Awaited<ReturnType<typeof claimRows>>[number];
 
-/** Never moves `dueAt` back: a lease renewal can arrive after the retry time. */
+/** Never moves `dueAt` back: a lease renewal can race with a retry time. */
 const postponeRows = defineStatement(
   'postpone_outbox_rows',
   (db, {ids, dueAt}: Placeholders<{ids: string[]; dueAt: IsoTime}>) =>
