@@ -1,3 +1,5 @@
+const {dependencies} = require('./package.json');
+
 const DEVELOPMENT_PROTOCOLS = ['http:', 'https:'];
 const RELEASE_PROTOCOLS = ['https:'];
 
@@ -18,7 +20,13 @@ module.exports = api => {
     );
   }
   return {
-    presets: ['module:@react-native/babel-preset'],
+    presets: [
+      [
+        'module:@react-native/babel-preset',
+        // Without a version, Babel copies its newer helpers into every module.
+        {enableBabelRuntime: dependencies['@babel/runtime']},
+      ],
+    ],
     plugins: [
       [
         'transform-inline-environment-variables',
