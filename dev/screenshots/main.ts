@@ -9,7 +9,7 @@ import {buildPreview, servePreview} from '../preview/staticPreview';
 import {seedDatabase} from '../seed/seedDatabase';
 import {createMailbox} from '../standIns/mailbox';
 import {captureScreens} from './captureScreens';
-import {writePictures} from './writePictures';
+import {writeImages} from './writeImages';
 
 const HOST = '127.0.0.1';
 
@@ -47,7 +47,7 @@ async function generateScreenshots(): Promise<void> {
     const previewUrl = await startPreview(await startSeededServer());
     const browser = await chromium.launch(getChromiumOptions());
     cleanups.unshift(() => browser.close());
-    await writePictures(await captureScreens(browser, previewUrl));
+    await writeImages(await captureScreens(browser, previewUrl));
   } finally {
     for (const runCleanup of cleanups) {
       await runCleanup();

@@ -17,13 +17,16 @@ interface PhoneFrameProps {
 
 function PhoneFrame({role, onLoad}: PhoneFrameProps): ReactNode {
   return (
-    <iframe
-      title={PHONE_TITLES[role]}
-      src={`phone.html?phone=${role}&login=${role}`}
-      onLoad={({currentTarget}) =>
-        onLoad(currentTarget.contentWindow?.simulator)
-      }
-    />
+    <figure>
+      <figcaption>{PHONE_TITLES[role]}</figcaption>
+      <iframe
+        title={PHONE_TITLES[role]}
+        src={`phone.html?phone=${role}&login=${role}`}
+        onLoad={({currentTarget}) =>
+          onLoad(currentTarget.contentWindow?.simulator)
+        }
+      />
+    </figure>
   );
 }
 
@@ -36,7 +39,7 @@ export function PreviewPage(): ReactNode {
       <PhoneFrame role="wearer" onLoad={setWearer} />
       <PhoneFrame role="guardian" onLoad={setGuardian} />
       <div className="panel">
-        <h1>Simulator</h1>
+        <h1>Vestline simulator</h1>
         <div className="panel-sections">
           {wearer && <VestControls phone={wearer.phone} />}
           {wearer && (

@@ -11,15 +11,33 @@ body {
   box-sizing: border-box;
   height: 100vh;
   min-height: 640px;
-  padding: 16px;
+  padding: 8px 16px;
+}
+figure {
+  display: flex;
+  flex-direction: column;
+  margin: 0;
+}
+figcaption {
+  font: 15px/24px Poppins-SemiBold;
+  text-align: center;
 }
 iframe {
-  flex: none;
+  flex: 1;
   width: 390px;
   max-height: 844px;
   border: 8px solid #111;
   border-radius: 36px;
   background: #111;
+}
+/* A short window shows each phone at 80%, so that its screen stays whole. */
+@media (max-height: 800px) {
+  figure {
+    height: 125%;
+    margin-right: calc(406px * -0.2);
+    transform: scale(0.8);
+    transform-origin: top left;
+  }
 }
 .panel {
   flex: 0 1 620px;
@@ -27,7 +45,7 @@ iframe {
   overflow-y: auto;
 }
 .panel-sections {
-  columns: 280px;
+  columns: 265px;
   column-gap: 10px;
 }
 h1 {
@@ -58,11 +76,13 @@ button,
 select,
 input {
   font: inherit;
+  accent-color: #0060af;
 }
 select,
-input[type='number'] {
+input[type='range'] {
   box-sizing: border-box;
-  width: 136px;
+  width: 124px;
+  min-width: 0;
 }
 button {
   padding: 6px 12px;
@@ -71,6 +91,9 @@ button {
   color: #0060af;
   background: #fff;
   cursor: pointer;
+}
+details label {
+  margin-top: 6px;
 }
 button.danger {
   padding: 10px;

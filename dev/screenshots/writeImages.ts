@@ -41,7 +41,7 @@ function frameScreen(screen: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-export async function writePictures(screens: Screens): Promise<void> {
+export async function writeImages(screens: Screens): Promise<void> {
   for (const [fileName, screenNames] of Object.entries(SCREEN_NAMES_BY_FILE)) {
     const filePath = path.join(OUTPUT_DIRECTORY, fileName);
     const frames = await Promise.all(
