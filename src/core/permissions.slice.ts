@@ -2,9 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {PermissionName, PermissionStatus} from '../platform/permissions';
 
 /** A permission is absent until its first check returns. */
-export type PermissionStatuses = Partial<
-  Record<PermissionName, PermissionStatus>
->;
+type PermissionStatuses = Partial<Record<PermissionName, PermissionStatus>>;
 
 const initialState: PermissionStatuses = {};
 

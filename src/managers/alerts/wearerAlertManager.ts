@@ -16,6 +16,7 @@ import {
 } from '../../core/wearerAlerts';
 import type {PositionSource} from '../location/positionSource';
 import type {SessionContext} from '../support/context';
+import {removeNotification} from '../support/notify';
 import {enforceTimeout} from '../support/timers';
 import type {EventQueue} from '../uploads/eventQueue';
 import {createLocalAlertStore} from './localAlertStore';
@@ -117,6 +118,9 @@ export function startWearerAlertManager(
     if (!receivedFallIds.has(fall.id) && !persistedFallIds.get(fall.id)) {
       receivedFallIds.add(fall.id);
       openAlert('fall', fall);
+    } else if (!selectWearerAlert(store.getState(), fall.id)) {
+      // An earlier process can have sounded for this repeat, and died with no record.
+      removeNotification(context, fall.id);
     }
     await eventQueue.persistQueue();
     await localAlerts.persistAlerts();

@@ -167,6 +167,25 @@ test("a record that cannot be read yet is not replaced by the server's copy", as
   expect(wearer.isAlarmSounding()).toBe(true);
 });
 
+test('an alarm that a dead process raised for a repeat of a cancelled fall is removed', async () => {
+  const unacknowledgedFalls = [
+    {sequenceNumber: 1, detectedAtMs: clock.getTime()},
+  ];
+  getAlertManager().cancelAlert(await simulateFall());
+  await clock.advanceTime(0);
+  const getItem = interceptStorage('getItem', /handledFallIds/, () =>
+    Promise.reject(new Error('EIO')),
+  );
+  await wearer.restartProcess();
+  wearer.phone.vest.state.setState({unacknowledgedFalls});
+  await crashBeforeWrite(/openAlerts/, () => clock.advanceTime(2000));
+  expect(wearer.isAlarmSounding()).toBe(true);
+
+  getItem.mockRestore();
+  await restartOnline();
+  expect(wearer.isAlarmSounding()).toBe(false);
+});
+
 test('the SMS is offered after the clock is set back', async () => {
   wearer.network.setOffline(true);
   await simulateFall(5000);
