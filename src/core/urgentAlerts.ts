@@ -2,23 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {isEmergency, type Alert} from '../../domain/alert';
 import type {RootState} from './rootReducer';
 import {selectActiveAlerts} from './serverData/selectors';
-import {
-  selectWearerAlerts,
-  type WearerAlert,
-  type WearerAlertPhase,
-} from './wearerAlerts';
-
-const RUNNING_PHASES: WearerAlertPhase[] = [
-  'countdown',
-  'sending',
-  'sent',
-  'acknowledged',
-];
-
-/** False from the moment anyone cancels or resolves it, confirmed or not. */
-export function isWearerAlertRunning({phase}: WearerAlert): boolean {
-  return RUNNING_PHASES.includes(phase);
-}
+import {isWearerAlertRunning, selectWearerAlerts} from './wearerAlerts';
 
 export function selectCountdownAlertId(state: RootState): string | undefined {
   return selectWearerAlerts(state).find(({phase}) => phase === 'countdown')?.id;

@@ -54,6 +54,18 @@ export function selectWearerAlert(
   return selectWearerAlerts(state).find(alert => alert.id === alertId);
 }
 
+const RUNNING_PHASES: WearerAlertPhase[] = [
+  'countdown',
+  'sending',
+  'sent',
+  'acknowledged',
+];
+
+/** False from the moment anyone cancels or resolves it, confirmed or not. */
+export function isWearerAlertRunning({phase}: WearerAlert): boolean {
+  return RUNNING_PHASES.includes(phase);
+}
+
 export function isWearerAlertClosed({phase}: WearerAlert): boolean {
   return phase === 'cancelled' || phase === 'resolved';
 }

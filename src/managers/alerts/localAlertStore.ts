@@ -13,7 +13,7 @@ import {createRetryingTask} from '../support/retryingTask';
 type NewAlert = Pick<LocalAlert, 'id' | 'type' | 'occurredAt'> &
   Partial<LocalAlert>;
 
-interface LocalAlertStore {
+export interface LocalAlertStore {
   addAlert: (alert: NewAlert) => void;
   updateAlert: (alertId: string, changes: Partial<LocalAlert>) => void;
   /** Resolves once stored alerts are restored and every change is stored. */

@@ -6,10 +6,10 @@ import {ConfirmButton} from '../../components/ConfirmButton';
 import {EmptyState} from '../../components/EmptyState';
 import {IconText} from '../../components/IconText';
 import {TitleHero} from '../../components/TitleHero';
-import {isWearerAlertRunning} from '../../core/urgentAlerts';
 import {
   isAlarmSounding,
   isWearerAlertClosed,
+  isWearerAlertRunning,
   type WearerAlert,
 } from '../../core/wearerAlerts';
 import {useAlertStage} from '../../hooks/useAlertStage';
