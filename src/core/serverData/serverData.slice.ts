@@ -114,6 +114,11 @@ export const serverDataSlice = createSlice({
           delete state.alerts[meta.arg.originalArgs];
         }
       })
+      .addMatcher(submitAlertAction.matchRejected, (state, {payload, meta}) => {
+        if (payload?.code === 'not_found') {
+          delete state.alerts[meta.arg.originalArgs.alertId];
+        }
+      })
       .addMatcher(isAnyOf(isFulfilled(), isRejected()), (state, {meta}) => {
         for (const event of state.eventsByRequestId[meta.requestId] ?? []) {
           applySocketEvent(state, event);

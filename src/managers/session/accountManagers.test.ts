@@ -38,7 +38,7 @@ test("the device's language and time zone are uploaded for e-mail", async () => 
     locale: 'de-AT',
     timeZone: 'Europe/Vienna',
   });
-  await guardian.restartProcess();
+  guardian.runtime.handleForeground();
   await clock.advanceTime(0);
 
   expect(await guardian.callApi('GET /me')).toMatchObject({

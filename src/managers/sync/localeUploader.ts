@@ -1,4 +1,6 @@
+import type {User} from '../../../domain/user';
 import {selectPreferredLanguage} from '../../core/preferences.slice';
+import {selectUser} from '../../core/serverData/selectors';
 import {resolveLanguage} from '../../locales';
 import {UNTRACKED_MUTATION} from '../../services/api';
 import {isOutage} from '../../services/apiError';
@@ -6,20 +8,24 @@ import {userApi} from '../../services/user.api';
 import type {SessionContext} from '../support/context';
 import {createRetryingTask} from '../support/retryingTask';
 
+type Locale = Pick<User, 'language' | 'timeZone'>;
+
 /** Uploads the language and time zone in which the server writes e-mail. */
 export function startLocaleUploader(context: SessionContext): void {
-  const {
-    store,
-    platform: {device},
-  } = context;
+  const {store, watchState} = context;
+  const {device} = context.platform;
+  // Not read from the server again, or two phones would overwrite each other.
+  let uploadedLocale: Locale | null = selectUser(store.getState());
 
   async function uploadLocale(): Promise<boolean> {
-    const {preferences, serverData} = store.getState();
-    const language = resolveLanguage(preferences.language, device.getLocale());
+    const language = resolveLanguage(
+      selectPreferredLanguage(store.getState()),
+      device.getLocale(),
+    );
     const timeZone = device.getTimeZone();
     if (
-      serverData.user?.language === language &&
-      serverData.user.timeZone === timeZone
+      uploadedLocale?.language === language &&
+      uploadedLocale.timeZone === timeZone
     ) {
       return true;
     }
@@ -29,14 +35,18 @@ export function startLocaleUploader(context: SessionContext): void {
         UNTRACKED_MUTATION,
       ),
     );
-    return !isOutage(error);
+    if (isOutage(error)) {
+      return false;
+    }
+    uploadedLocale = {language, timeZone};
+    return true;
   }
 
-  context.watchState(
-    selectPreferredLanguage,
-    createRetryingTask(context, {
-      name: 'locale upload',
-      runAttempt: uploadLocale,
-    }),
-  );
+  const requestUpload = createRetryingTask(context, {
+    name: 'locale upload',
+    runAttempt: uploadLocale,
+  });
+  watchState(selectPreferredLanguage, requestUpload);
+  // The user is refetched on each return from the system settings.
+  watchState(selectUser, requestUpload);
 }

@@ -1,7 +1,10 @@
 import {createNanoEvents} from 'nanoevents';
 import type {Alert} from '../../../domain/alert';
+import type {SocketEventName} from '../../../domain/socketEvents';
 import {SECOND_MS, toIsoTime} from '../../../domain/time';
+import type {Role} from '../../../domain/user';
 import {selectIsServerReachable} from '../../core/connection.slice';
+import {selectAlerts} from '../../core/serverData/selectors';
 import {
   receiveSocketEvent,
   setSyncedAt,
@@ -18,7 +21,7 @@ import {createTimer} from '../support/timers';
 const RECOVERY_DELAY_MS = 2 * SECOND_MS;
 
 /** Each of these reports a change that its payload does not hold. */
-const REFRESH_EVENT_NAMES = {
+const REFRESH_EVENT_NAMES: Record<Role, SocketEventName[]> = {
   wearer: ['sync:required'],
   guardian: ['sync:required', 'link:update', 'wearer:update'],
 };
@@ -88,6 +91,12 @@ export function startSyncManager(context: SessionContext): SyncManager {
   context.watchState(selectIsServerReachable, isReachable => {
     if (isReachable === false) {
       recoveryTimer.startTimer(requestRefresh, RECOVERY_DELAY_MS);
+    }
+  });
+  // A 404 removes an alert, and can be the first sign that its link has ended.
+  context.watchState(selectAlerts, (alerts, previousAlerts = {}) => {
+    if (Object.keys(previousAlerts).some(alertId => !alerts[alertId])) {
+      requestRefresh();
     }
   });
   requestRefresh();

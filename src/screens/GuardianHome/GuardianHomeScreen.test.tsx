@@ -199,6 +199,16 @@ describe('an open Alert screen', () => {
     expectText(/You have said that you are getting help/);
   });
 
+  test('drops the alert and the wearer when an action gets 404 on a removed link', async () => {
+    guardian.network.dropSocketEvents();
+    await runAction(removeLink);
+    await pressButtons('Acknowledge');
+    expectText('This alert is no longer available');
+
+    await pressButtons('Go to Home');
+    expectText('No wearers yet');
+  });
+
   test('hides the alert when the link is removed', async () => {
     await runAction(removeLink);
 
