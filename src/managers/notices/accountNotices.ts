@@ -44,6 +44,27 @@ export function startLinkNotices(context: SessionContext): void {
   });
 }
 
+/** Tells a wearer when their last guardian's link ends. */
+export function startNoGuardianNotice(context: SessionContext): void {
+  const {t} = context.i18n;
+  const id = 'noGuardian';
+  context.watchState(
+    state => selectLinks(state)?.some(link => link.status === 'active'),
+    (hasGuardian, hadGuardian) => {
+      if (hasGuardian) {
+        removeNotification(context, id);
+      } else if (hadGuardian) {
+        showNotification(context, {
+          id,
+          title: t('checklist.problems.noGuardian.title'),
+          body: t('checklist.problems.noGuardian.message'),
+          target: {screen: 'Network'},
+        });
+      }
+    },
+  );
+}
+
 export function startTicketNotices(context: SessionContext): void {
   const {t} = context.i18n;
   context.watchState(selectTickets, (tickets, previousTickets) => {

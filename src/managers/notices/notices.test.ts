@@ -105,3 +105,9 @@ test("the operator's answer to a ticket is announced once", async () => {
   }
   expect(wearer.listNotifiedTitles()).toEqual(['Support has answered']);
 });
+
+test('a wearer is told when their last guardian leaves', async () => {
+  const {wearer, guardian, link} = await startScenario();
+  await guardian.callApi(`PATCH /links/${link.id}`, {status: 'removed'});
+  expect(wearer.listNotifiedTitles()).toEqual(['You have no guardian']);
+});

@@ -11,7 +11,11 @@ import {
 import {startBackgroundManager} from '../backgroundManager';
 import {createPositionSource} from '../location/positionSource';
 import {startSharingManager} from '../location/sharingManager';
-import {startLinkNotices, startTicketNotices} from '../notices/accountNotices';
+import {
+  startLinkNotices,
+  startNoGuardianNotice,
+  startTicketNotices,
+} from '../notices/accountNotices';
 import {startOutageNotice} from '../notices/outageNotice';
 import {startVestReminders} from '../notices/vestNotices';
 import {startWearerStatusNotices} from '../notices/wearerStatusNotices';
@@ -54,6 +58,7 @@ function startWearerManagers(
   startWearerAlarm(context);
   startHeartbeat(context);
   startVestReminders(context);
+  startNoGuardianNotice(context);
   startSharingManager(context, positionSource);
   return {
     vestManager,
