@@ -13,7 +13,7 @@ import {createFakePushService, type FakePushService} from './fakePushGateway';
 import {createFakeStorage, type FakeStorage} from './fakeStorage';
 import {createFakeVest, type FakeVest} from './fakeVest';
 
-export interface PhoneSettings {
+interface PhoneSettings {
   locale: string;
   timeZone: string;
   fontScale: number;

@@ -16,7 +16,7 @@ const STATUS_INTERVAL_MS = 30 * SECOND_MS;
 const EVENT_REPEAT_INTERVAL_MS = 2 * SECOND_MS;
 const DROP_HEIGHT_CM = 320;
 
-export interface FakeVestState {
+interface FakeVestState {
   model: string;
   serial: string;
   firmware: string;

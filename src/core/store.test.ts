@@ -1,5 +1,4 @@
 import {persistStore} from 'redux-persist';
-import {FRESH_QUERY} from '../services/api';
 import {userApi} from '../services/user.api';
 import {createStore} from './store';
 
@@ -27,7 +26,10 @@ test.each([
 
     for (let attempt = 0; attempt < 5; attempt += 1) {
       await store.dispatch(
-        userApi.endpoints.getUser.initiate(undefined, FRESH_QUERY),
+        userApi.endpoints.getUser.initiate(undefined, {
+          forceRefetch: true,
+          subscribe: false,
+        }),
       );
       await persistor.flush();
     }

@@ -25,6 +25,5 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
-/** Options for a query or a mutation that a manager starts. */
-export const FRESH_QUERY = {forceRefetch: true, subscribe: false};
+/** Options for a mutation that a manager starts. */
 export const UNTRACKED_MUTATION = {track: false};

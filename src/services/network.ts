@@ -9,13 +9,13 @@ export type SocketEvent = {
   [Name in SocketEventName]: {name: Name; payload: SocketPayloads[Name]};
 }[SocketEventName];
 
-export interface SocketOptions {
+interface SocketOptions {
   getToken: () => string;
   onConnectionChange: () => void;
   onEvent: (event: SocketEvent) => void;
 }
 
-export interface ServerSocket {
+interface ServerSocket {
   isConnected: () => boolean;
   /**
    * The socket reconnects by itself after a network error, but not after the

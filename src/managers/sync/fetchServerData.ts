@@ -1,3 +1,4 @@
+import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import {toIsoTime} from '../../../domain/time';
 import type {RootState} from '../../core/rootReducer';
 import {selectActiveAlerts} from '../../core/serverData/selectors';
@@ -5,13 +6,37 @@ import {setSyncedAt} from '../../core/serverData/serverData.slice';
 import type {AppStore} from '../../core/store';
 import {isWearerAlertClosed, selectWearerAlerts} from '../../core/wearerAlerts';
 import {alertsApi} from '../../services/alerts.api';
-import {api, FRESH_QUERY} from '../../services/api';
+import {api} from '../../services/api';
 import {getApiErrorCode} from '../../services/apiError';
 import {linksApi} from '../../services/links.api';
 import {ticketsApi} from '../../services/tickets.api';
 import {userApi} from '../../services/user.api';
 import {wearersApi} from '../../services/wearers.api';
 import type {SessionContext} from '../support/context';
+
+interface QueryEndpoint<Argument, Result> {
+  initiate: (
+    argument: Argument,
+    options: {forceRefetch: boolean},
+  ) => ThunkAction<
+    {unwrap: () => Promise<Result>; unsubscribe: () => void},
+    RootState,
+    unknown,
+    UnknownAction
+  >;
+}
+
+/** Subscribes meanwhile: RTK Query aborts a request whose entry it evicts. */
+function runQuery<Argument, Result>(
+  store: AppStore,
+  endpoint: QueryEndpoint<Argument, Result>,
+  argument: Argument,
+): Promise<Result> {
+  const query = store.dispatch(
+    endpoint.initiate(argument, {forceRefetch: true}),
+  );
+  return query.unwrap().finally(query.unsubscribe);
+}
 
 function selectOpenAlertIds(state: RootState): Set<string> {
   const wearerAlerts = selectWearerAlerts(state).filter(
@@ -31,17 +56,12 @@ function ignoreNotFound(error: unknown): void {
 /** Fetches the open alerts, then the outcome of each one that is no longer open. */
 export async function fetchAlerts(store: AppStore): Promise<void> {
   const {getOpenAlerts, getAlert} = alertsApi.endpoints;
-  const {items} = await store
-    .dispatch(getOpenAlerts.initiate(undefined, FRESH_QUERY))
-    .unwrap();
+  const {items} = await runQuery(store, getOpenAlerts, undefined);
   const missingIds = selectOpenAlertIds(store.getState());
   items.forEach(alert => missingIds.delete(alert.id));
   await Promise.all(
     [...missingIds].map(id =>
-      store
-        .dispatch(getAlert.initiate(id, FRESH_QUERY))
-        .unwrap()
-        .catch(ignoreNotFound),
+      runQuery(store, getAlert, id).catch(ignoreNotFound),
     ),
   );
 }
@@ -52,26 +72,15 @@ export async function fetchServerData({
   clock,
   account,
 }: SessionContext): Promise<void> {
+  const endpoints: QueryEndpoint<void, unknown>[] = [
+    ...(account.role === 'guardian' ? [wearersApi.endpoints.getWearers] : []),
+    userApi.endpoints.getUser,
+    linksApi.endpoints.getLinks,
+    ticketsApi.endpoints.getTickets,
+  ];
   await Promise.all([
     fetchAlerts(store),
-    account.role === 'guardian'
-      ? store
-          .dispatch(
-            wearersApi.endpoints.getWearers.initiate(undefined, FRESH_QUERY),
-          )
-          .unwrap()
-      : Promise.resolve(),
-    store
-      .dispatch(userApi.endpoints.getUser.initiate(undefined, FRESH_QUERY))
-      .unwrap(),
-    store
-      .dispatch(linksApi.endpoints.getLinks.initiate(undefined, FRESH_QUERY))
-      .unwrap(),
-    store
-      .dispatch(
-        ticketsApi.endpoints.getTickets.initiate(undefined, FRESH_QUERY),
-      )
-      .unwrap(),
+    ...endpoints.map(endpoint => runQuery(store, endpoint, undefined)),
   ]);
   store.dispatch(setSyncedAt(toIsoTime(clock.getTime())));
   store.dispatch(api.util.invalidateTags(['History', 'Code']));

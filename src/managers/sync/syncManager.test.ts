@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {startScenario} from '../../../test/support/app/scenario';
 
 test('both alarms stop within 20 s of an acknowledgement that the sockets missed', async () => {
@@ -43,3 +44,12 @@ test.each(['wearer', 'guardian'])(
     expect(app.getState().serverData.user.displayName).toBe('Camille Martin');
   },
 );
+
+test('a refresh that directly follows another is not aborted', async () => {
+  const {guardian} = await startScenario();
+  guardian.network.interceptRequests((_config, forwardRequest) =>
+    sleep(20).then(forwardRequest),
+  );
+  const {refreshData} = guardian.getManagers();
+  await expect(refreshData().then(refreshData)).resolves.toBeUndefined();
+});
