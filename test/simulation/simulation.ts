@@ -5,7 +5,7 @@ import {scheduleArbitrary} from './schedules';
 import {createPhoneSnapshot} from './simulatedPhone';
 import {startSimulatedServer} from './simulatedServer';
 import {recoverFromFaults, STEP_HANDLERS} from './steps';
-import {createTickClock, startWorld} from './world';
+import {createTickClock, startEnvironment} from './environment';
 
 const ALERT_QUERY = `
   select id, state, repeat_count as "repeatCount",
@@ -61,25 +61,25 @@ export async function startSimulation() {
     await server.queryRows('delete from events');
     clock = createTickClock();
     bootCount += 1;
-    const world = await startWorld({
+    const environment = await startEnvironment({
       server,
       clock,
       snapshots,
       schedule,
       mutation,
     });
-    world.wearer.app.phone.vest.state.setState({bootCount});
+    environment.wearer.app.phone.vest.state.setState({bootCount});
     try {
       for (const step of schedule.steps) {
-        await STEP_HANDLERS[step.type](world, step);
-        await world.advanceTime(step.delayMs);
+        await STEP_HANDLERS[step.type](environment, step);
+        await environment.advanceTime(step.delayMs);
       }
-      await recoverFromFaults(world);
-      return await readOutcome(server, world);
+      await recoverFromFaults(environment);
+      return await readOutcome(server, environment);
     } finally {
-      world.wearer.app.crashProcess();
-      world.guardian.app.crashProcess();
-      await world.startServer();
+      environment.wearer.app.crashProcess();
+      environment.guardian.app.crashProcess();
+      await environment.startServer();
     }
   }
 

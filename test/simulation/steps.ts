@@ -68,13 +68,13 @@ export const STEP_HANDLERS = {
     }
   },
 
-  setConnectivity: (world, {phoneName, mode}) => {
-    world.recordEntry({type: mode, phoneName});
-    world[phoneName].updateState({connectivity: mode});
+  setConnectivity: (environment, {phoneName, mode}) => {
+    environment.recordEntry({type: mode, phoneName});
+    environment[phoneName].updateState({connectivity: mode});
   },
 
-  loseMessages: (world, {phoneName, losses, timeoutMs}) =>
-    world[phoneName].updateState({
+  loseMessages: (environment, {phoneName, losses, timeoutMs}) =>
+    environment[phoneName].updateState({
       pendingLosses: losses.map(loss => ({loss, timeoutMs})),
     }),
 
@@ -99,8 +99,8 @@ export const STEP_HANDLERS = {
     state.setState({isInRange});
   },
 
-  crashApp: (world, {phoneName, downtimeMs}) =>
-    world[phoneName].crashApp(downtimeMs),
+  crashApp: (environment, {phoneName, downtimeMs}) =>
+    environment[phoneName].crashApp(downtimeMs),
 
   crashAppAtWrite: ({wearer}, {writeIndex}) => {
     wearer.storageFaults.crashWriteIndex = writeIndex;
@@ -113,18 +113,19 @@ export const STEP_HANDLERS = {
     wearer.storageFaults.mode = mode;
   },
 
-  stepClock: (world, {phoneName, clockOffsetMs}) => {
-    world.recordEntry({type: 'clockStep', phoneName});
-    world[phoneName].updateState({clockOffsetMs});
+  stepClock: (environment, {phoneName, clockOffsetMs}) => {
+    environment.recordEntry({type: 'clockStep', phoneName});
+    environment[phoneName].updateState({clockOffsetMs});
   },
 
-  restartServer: (world, {downtimeMs}) => world.stopServer(downtimeMs),
+  restartServer: (environment, {downtimeMs}) =>
+    environment.stopServer(downtimeMs),
 };
 
 /** Ends every fault, then lets time pass with no action by a user. */
-export async function recoverFromFaults(world) {
-  await world.startServer();
-  for (const phone of [world.wearer, world.guardian]) {
+export async function recoverFromFaults(environment) {
+  await environment.startServer();
+  for (const phone of [environment.wearer, environment.guardian]) {
     Object.assign(phone.storageFaults, {
       mode: 'healthy',
       crashWriteIndex: Infinity,
@@ -133,5 +134,5 @@ export async function recoverFromFaults(world) {
     phone.app.phone.vest.state.setState({isInRange: true});
     phone.startApp();
   }
-  await world.advanceTime(RECOVERY_DURATION_MS);
+  await environment.advanceTime(RECOVERY_DURATION_MS);
 }

@@ -16,8 +16,8 @@ import {useAction} from '../../hooks/useAction';
 import {useRefresh} from '../../hooks/useRefresh';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
-import {ForceQuitNotice} from '../shared/ForceQuitNotice';
-import {Screen} from '../shared/Screen';
+import {ForceQuitNotice} from '../common/ForceQuitNotice';
+import {Screen} from '../common/Screen';
 import {ProblemItem} from './ProblemItem';
 
 function PowerManagerCard(): ReactNode {

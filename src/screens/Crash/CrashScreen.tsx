@@ -7,7 +7,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {COLORS, SPACING} from '../../theme';
-import {EmergencyCallButton} from '../shared/CallButton';
+import {EmergencyCallButton} from '../common/CallButton';
 
 export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactNode {
   const {t} = useTranslation();

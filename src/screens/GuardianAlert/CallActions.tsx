@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ButtonRow} from '../../components/ButtonRow';
-import {CallButton, EmergencyCallButton} from '../shared/CallButton';
+import {CallButton, EmergencyCallButton} from '../common/CallButton';
 
 export function CallActions({
   wearerPhone,

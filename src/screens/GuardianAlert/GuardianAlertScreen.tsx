@@ -8,8 +8,8 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/routes';
 import {useGetAlertQuery} from '../../services/alerts.api';
 import {getApiErrorCode} from '../../services/apiError';
-import {LoadState} from '../shared/LoadState';
-import {MessageScreen} from '../shared/MessageScreen';
+import {LoadState} from '../common/LoadState';
+import {MessageScreen} from '../common/MessageScreen';
 import {AlertDetails} from './AlertDetails';
 
 /** Fetches an alert that the serverData slice does not hold. */

@@ -9,7 +9,7 @@ import {SplitRow} from '../../components/SplitRow';
 import {selectHasAcknowledged} from '../../core/urgentAlerts';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
-import {ResolveButton} from '../shared/ResolveButton';
+import {ResolveButton} from '../common/ResolveButton';
 import {useAlertAction} from './useAlertAction';
 
 export function ResponseCard({alert}: {alert: Alert}): ReactNode {

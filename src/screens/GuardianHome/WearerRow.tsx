@@ -15,7 +15,7 @@ import {useWearerChips} from '../../hooks/useWearerChips';
 import {useAppNavigation} from '../../navigation/routes';
 import {COLORS, SPACING} from '../../theme';
 import {useLayout} from '../../theme/layout';
-import {describeResponse} from '../shared/describeResponse';
+import {describeResponse} from '../common/describeResponse';
 
 function useDetails(
   {vest, lastSeenAt}: Wearer,

@@ -7,7 +7,7 @@ import {selectWearers} from '../../core/serverData/selectors';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {COLORS, SPACING} from '../../theme';
-import {EventRow} from '../shared/EventRow';
+import {EventRow} from '../common/EventRow';
 
 interface HistoryRowProps {
   event: WearerEvent;

@@ -7,9 +7,9 @@ import {useAction} from '../../hooks/useAction';
 import {useRefresh} from '../../hooks/useRefresh';
 import type {RouteProps} from '../../navigation/routes';
 import {useGetHistoryInfiniteQuery} from '../../services/events.api';
-import {LoadState} from '../shared/LoadState';
-import {ProblemNotices} from '../shared/ProblemNotices';
-import {ListScreen} from '../shared/Screen';
+import {LoadState} from '../common/LoadState';
+import {ProblemNotices} from '../common/ProblemNotices';
+import {ListScreen} from '../common/Screen';
 import {HistoryFilters, type HistoryFilter} from './HistoryFilters';
 import {HistoryRow} from './HistoryRow';
 

@@ -10,11 +10,11 @@ import {useForm} from '../../hooks/useForm';
 import {useAppSelector} from '../../hooks/useStore';
 import {useAppNavigation} from '../../navigation/routes';
 import {useRequestLinkMutation} from '../../services/links.api';
-import {Form} from '../shared/Form';
-import {FormField} from '../shared/FormField';
-import {HomeButton} from '../shared/HomeButton';
-import {ProblemNotices} from '../shared/ProblemNotices';
-import {Screen} from '../shared/Screen';
+import {Form} from '../common/Form';
+import {FormField} from '../common/FormField';
+import {HomeButton} from '../common/HomeButton';
+import {ProblemNotices} from '../common/ProblemNotices';
+import {Screen} from '../common/Screen';
 
 const REQUEST_APPEARANCES = {
   pending: {icon: 'hourglass', tone: 'info'},

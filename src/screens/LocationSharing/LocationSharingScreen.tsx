@@ -16,8 +16,8 @@ import {useRuntime} from '../../hooks/useRuntime';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import type {RouteProps} from '../../navigation/routes';
-import {ProblemNotices} from '../shared/ProblemNotices';
-import {Screen} from '../shared/Screen';
+import {ProblemNotices} from '../common/ProblemNotices';
+import {Screen} from '../common/Screen';
 
 function LastFixFacts(): ReactNode {
   const {t} = useTranslation();

@@ -14,7 +14,7 @@ import {
   useGetWearerCodeQuery,
   useRegenerateWearerCodeMutation,
 } from '../../services/codes.api';
-import {LoadState} from '../shared/LoadState';
+import {LoadState} from '../common/LoadState';
 
 function CodeActions({formattedCode}: {formattedCode: string}): ReactNode {
   const {t} = useTranslation();

@@ -8,7 +8,7 @@ import {ToggleRow} from '../../components/ToggleRow';
 import {selectIsServerReachable} from '../../core/connection.slice';
 import {useLinkUpdate} from '../../hooks/useLinkUpdate';
 import {useAppSelector} from '../../hooks/useStore';
-import {RemoveLinkButton} from '../shared/RemoveLinkButton';
+import {RemoveLinkButton} from '../common/RemoveLinkButton';
 
 const REACHABILITY_CHIPS: Record<Reachability, ChipAppearance> = {
   app: {tone: 'success', icon: 'bell'},

@@ -17,8 +17,8 @@ import {
   useRequestResetCodeMutation,
   useResetPasswordMutation,
 } from '../../services/auth.api';
-import {Form} from '../shared/Form';
-import {FormField} from '../shared/FormField';
+import {Form} from '../common/Form';
+import {FormField} from '../common/FormField';
 import {OnboardingLayout} from './OnboardingLayout';
 
 /** `delivery` is set once a code has been requested. */

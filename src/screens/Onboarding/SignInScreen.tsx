@@ -9,8 +9,8 @@ import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/routes';
 import {useSignInMutation} from '../../services/auth.api';
-import {Form} from '../shared/Form';
-import {FormField} from '../shared/FormField';
+import {Form} from '../common/Form';
+import {FormField} from '../common/FormField';
 import {OnboardingLayout} from './OnboardingLayout';
 
 export function SignInScreen({navigation}: RouteProps<'SignIn'>): ReactNode {

@@ -12,8 +12,8 @@ import {usePhoneNormalizer} from '../../hooks/usePhoneNormalizer';
 import {useRuntime} from '../../hooks/useRuntime';
 import type {RouteProps} from '../../navigation/routes';
 import {useSignUpMutation} from '../../services/auth.api';
-import {Form} from '../shared/Form';
-import {FormField} from '../shared/FormField';
+import {Form} from '../common/Form';
+import {FormField} from '../common/FormField';
 import {OnboardingLayout} from './OnboardingLayout';
 
 export function SignUpScreen({navigation}: RouteProps<'SignUp'>): ReactNode {

@@ -14,9 +14,9 @@ import {useNow} from '../../hooks/useNow';
 import {useRefresh} from '../../hooks/useRefresh';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/routes';
-import {ServerDataLoadState} from '../shared/LoadState';
-import {ProblemNotices} from '../shared/ProblemNotices';
-import {Screen} from '../shared/Screen';
+import {ServerDataLoadState} from '../common/LoadState';
+import {ProblemNotices} from '../common/ProblemNotices';
+import {Screen} from '../common/Screen';
 
 function AccessCard({link}: {link: Link}): ReactNode {
   const {t} = useTranslation();

@@ -9,7 +9,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {TitleHero} from '../../components/TitleHero';
 import type {RouteProps} from '../../navigation/routes';
-import {Screen} from '../shared/Screen';
+import {Screen} from '../common/Screen';
 
 export function TermsScreen({navigation}: RouteProps<'Terms'>): ReactNode {
   const {t} = useTranslation();

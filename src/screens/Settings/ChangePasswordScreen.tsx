@@ -5,9 +5,9 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {useForm} from '../../hooks/useForm';
 import {useChangePasswordMutation} from '../../services/user.api';
-import {Form} from '../shared/Form';
-import {FormField} from '../shared/FormField';
-import {Screen} from '../shared/Screen';
+import {Form} from '../common/Form';
+import {FormField} from '../common/FormField';
+import {Screen} from '../common/Screen';
 
 export function ChangePasswordScreen(): ReactNode {
   const {t} = useTranslation();

@@ -10,9 +10,9 @@ import {
   useConfirmEmailMutation,
   useRequestEmailCodeMutation,
 } from '../../services/user.api';
-import {Form} from '../shared/Form';
-import {FormField} from '../shared/FormField';
-import {Screen} from '../shared/Screen';
+import {Form} from '../common/Form';
+import {FormField} from '../common/FormField';
+import {Screen} from '../common/Screen';
 import {UserCard} from './UserCard';
 
 function CodeForm(): ReactNode {

@@ -4,9 +4,9 @@ import {userUpdateSchema} from '../../../domain/schemas/account';
 import {AppText} from '../../components/AppText';
 import {useForm} from '../../hooks/useForm';
 import {useUpdateUserMutation} from '../../services/user.api';
-import {Form} from '../shared/Form';
-import {FormField} from '../shared/FormField';
-import {Screen} from '../shared/Screen';
+import {Form} from '../common/Form';
+import {FormField} from '../common/FormField';
+import {Screen} from '../common/Screen';
 import {UserCard} from './UserCard';
 
 function NoteForm({emergencyNote}: {emergencyNote: string}): ReactNode {

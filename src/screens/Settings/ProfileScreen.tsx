@@ -5,9 +5,9 @@ import type {User} from '../../../domain/user';
 import {useForm} from '../../hooks/useForm';
 import {usePhoneNormalizer} from '../../hooks/usePhoneNormalizer';
 import {useUpdateUserMutation} from '../../services/user.api';
-import {Form} from '../shared/Form';
-import {FormField} from '../shared/FormField';
-import {Screen} from '../shared/Screen';
+import {Form} from '../common/Form';
+import {FormField} from '../common/FormField';
+import {Screen} from '../common/Screen';
 import {UserCard} from './UserCard';
 
 function ProfileForm({user}: {user: User}): ReactNode {

@@ -3,7 +3,7 @@ import type {User} from '../../../domain/user';
 import {Card} from '../../components/Card';
 import {selectUser} from '../../core/serverData/selectors';
 import {useAppSelector} from '../../hooks/useStore';
-import {ServerDataLoadState} from '../shared/LoadState';
+import {ServerDataLoadState} from '../common/LoadState';
 
 interface UserCardProps {
   title?: string;

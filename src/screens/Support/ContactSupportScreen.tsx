@@ -7,9 +7,9 @@ import {useForm} from '../../hooks/useForm';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
 import {useCreateTicketMutation} from '../../services/tickets.api';
-import {Form} from '../shared/Form';
-import {FormField} from '../shared/FormField';
-import {Screen} from '../shared/Screen';
+import {Form} from '../common/Form';
+import {FormField} from '../common/FormField';
+import {Screen} from '../common/Screen';
 
 export function ContactSupportScreen(): ReactNode {
   const {t} = useTranslation();

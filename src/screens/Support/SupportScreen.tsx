@@ -10,8 +10,8 @@ import {Card} from '../../components/Card';
 import {Disclosure} from '../../components/Disclosure';
 import {useRefresh} from '../../hooks/useRefresh';
 import type {RouteProps} from '../../navigation/routes';
-import {ProblemNotices} from '../shared/ProblemNotices';
-import {Screen} from '../shared/Screen';
+import {ProblemNotices} from '../common/ProblemNotices';
+import {Screen} from '../common/Screen';
 import {TicketsCard} from './TicketsCard';
 
 const FAQ_VALUES = {

@@ -7,7 +7,7 @@ import {Notice} from '../../components/Notice';
 import {selectTickets} from '../../core/serverData/selectors';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
-import {ServerDataLoadState} from '../shared/LoadState';
+import {ServerDataLoadState} from '../common/LoadState';
 
 const STATUS_ICONS = {
   open: 'hourglass',

@@ -13,13 +13,13 @@ import {useRefresh} from '../../hooks/useRefresh';
 import {useWearerManagers} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
-import {ActivityCard} from '../shared/activity/ActivityCard';
-import {ArmToggle} from '../shared/ArmToggle';
-import {ProblemNotices} from '../shared/ProblemNotices';
-import {Screen} from '../shared/Screen';
-import {VestFacts} from '../shared/VestFacts';
-import {VestHero} from '../shared/VestHero';
-import {VestProblemNotices} from '../shared/VestProblemNotices';
+import {ActivityCard} from '../common/activity/ActivityCard';
+import {ArmToggle} from '../common/ArmToggle';
+import {ProblemNotices} from '../common/ProblemNotices';
+import {Screen} from '../common/Screen';
+import {VestFacts} from '../common/VestFacts';
+import {VestHero} from '../common/VestHero';
+import {VestProblemNotices} from '../common/VestProblemNotices';
 
 function VestCard({vest}: {vest: PairedVest}): ReactNode {
   const {t} = useTranslation();

@@ -10,12 +10,12 @@ import {useAction} from '../../hooks/useAction';
 import {useProblemFix} from '../../hooks/useProblemFix';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
-import {ArmToggle} from '../shared/ArmToggle';
-import {ForceQuitNotice} from '../shared/ForceQuitNotice';
-import {HomeButton} from '../shared/HomeButton';
-import {ProblemNotices} from '../shared/ProblemNotices';
-import {Screen} from '../shared/Screen';
-import {VestFacts} from '../shared/VestFacts';
+import {ArmToggle} from '../common/ArmToggle';
+import {ForceQuitNotice} from '../common/ForceQuitNotice';
+import {HomeButton} from '../common/HomeButton';
+import {ProblemNotices} from '../common/ProblemNotices';
+import {Screen} from '../common/Screen';
+import {VestFacts} from '../common/VestFacts';
 import {VestScan} from './VestScan';
 
 function PermissionStep({isBlocked}: {isBlocked: boolean}): ReactNode {

@@ -14,9 +14,9 @@ import {
 } from '../../core/wearerAlerts';
 import {useAlertStage} from '../../hooks/useAlertStage';
 import {useWearerManagers} from '../../hooks/useRuntime';
-import {MessageScreen} from '../shared/MessageScreen';
-import {ResolveButton} from '../shared/ResolveButton';
-import {Screen} from '../shared/Screen';
+import {MessageScreen} from '../common/MessageScreen';
+import {ResolveButton} from '../common/ResolveButton';
+import {Screen} from '../common/Screen';
 import {DeliveryCard} from './DeliveryCard';
 import {describePosition} from './describePosition';
 import {OtherHelpCard} from './OtherHelpCard';

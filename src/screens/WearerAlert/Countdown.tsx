@@ -21,7 +21,7 @@ import {useWearerManagers} from '../../hooks/useRuntime';
 import {useAppSelector} from '../../hooks/useStore';
 import {COLORS, GRADIENTS, SPACING} from '../../theme';
 import {useLayout} from '../../theme/layout';
-import {EmergencyCallButton} from '../shared/CallButton';
+import {EmergencyCallButton} from '../common/CallButton';
 import {describePosition} from './describePosition';
 import {SmsButton} from './SmsButton';
 

@@ -4,7 +4,7 @@ import {Card} from '../../components/Card';
 import {selectActiveLinks} from '../../core/serverData/linkSelectors';
 import type {WearerAlert} from '../../core/wearerAlerts';
 import {useAppSelector} from '../../hooks/useStore';
-import {CallButton, EmergencyCallButton} from '../shared/CallButton';
+import {CallButton, EmergencyCallButton} from '../common/CallButton';
 import {SmsButton} from './SmsButton';
 
 interface OtherHelpCardProps {

@@ -5,7 +5,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {selectWearerAlert} from '../../core/wearerAlerts';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/routes';
-import {MessageScreen} from '../shared/MessageScreen';
+import {MessageScreen} from '../common/MessageScreen';
 import {AlertProgress} from './AlertProgress';
 import {Countdown} from './Countdown';
 

@@ -6,7 +6,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {selectWearerEmergency} from '../../core/urgentAlerts';
 import {useAppSelector} from '../../hooks/useStore';
 import {COLORS} from '../../theme';
-import {PositionCard} from '../shared/PositionCard';
+import {PositionCard} from '../common/PositionCard';
 
 export function LocationCard({wearer}: {wearer: Wearer}): ReactNode {
   const {t} = useTranslation();

@@ -9,8 +9,8 @@ import {IconText} from '../../components/IconText';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {useAppNavigation} from '../../navigation/routes';
 import {useGetHistoryInfiniteQuery} from '../../services/events.api';
-import {EventRow} from '../shared/EventRow';
-import {LoadState} from '../shared/LoadState';
+import {EventRow} from '../common/EventRow';
+import {LoadState} from '../common/LoadState';
 
 const RECENT_EVENT_COUNT = 5;
 

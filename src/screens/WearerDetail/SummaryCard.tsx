@@ -12,10 +12,10 @@ import {useAppSelector} from '../../hooks/useStore';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import {useWearerChips} from '../../hooks/useWearerChips';
 import {SPACING} from '../../theme';
-import {AlertNotice} from '../shared/AlertNotice';
-import {CallButton} from '../shared/CallButton';
-import {ProblemNotices} from '../shared/ProblemNotices';
-import {VestProblemNotices} from '../shared/VestProblemNotices';
+import {AlertNotice} from '../common/AlertNotice';
+import {CallButton} from '../common/CallButton';
+import {ProblemNotices} from '../common/ProblemNotices';
+import {VestProblemNotices} from '../common/VestProblemNotices';
 
 export function SummaryCard({wearer}: {wearer: Wearer}): ReactNode {
   const {t} = useTranslation();

@@ -14,7 +14,7 @@ export function createTickClock() {
 }
 
 /** Starts the two phones of one schedule. `trace` records what happens outside the app. */
-export async function startWorld({
+export async function startEnvironment({
   server,
   clock,
   snapshots,
