@@ -69,9 +69,8 @@ export function startAlertOpener(
     }
   }
 
-  /** An alert whose record was lost is imported silenced, and can lack its fix. */
-  function activateImportedAlert(alert: LocalAlert): void {
-    localAlerts.updateAlert(alert.id, {isSilenced: false});
+  /** An alert whose record was lost is imported, and can lack its fix. */
+  function locateImportedAlert(alert: LocalAlert): void {
     if (!alert.position && !alert.isLocating) {
       logRejection('attachFreshFix', attachFreshFix(alert));
     }
@@ -95,7 +94,7 @@ export function startAlertOpener(
       const position = isLocating ? positionSource.getRecentFix() : null;
       localAlerts.addAlert({...event, type, position, isLocating});
     } else if (alertId === event.id) {
-      activateImportedAlert(existingAlert);
+      locateImportedAlert(existingAlert);
     } else if (type === 'fall') {
       localAlerts.updateAlert(alertId, {mergedFall: event});
     }

@@ -63,7 +63,7 @@ export function createLocalAlertStore(
     });
   }
 
-  /** Adds the open alerts that another installation of the app raised. */
+  /** Adds each open alert whose record is lost, or is on another phone. */
   function importServerAlerts(): void {
     // An imported alert would replace its unread record.
     if (!storedAlerts.isLoaded || isClosed()) {
@@ -78,7 +78,7 @@ export function createLocalAlertStore(
         // The server's occurredAt is on another clock, and could end it early.
         addAlert({id, type, occurredAt: toIsoTime(clock.getTime())});
       } else if (isAlertActive({state})) {
-        addAlert({id, type, occurredAt, isSilenced: true});
+        addAlert({id, type, occurredAt});
       }
     }
   }

@@ -280,9 +280,10 @@ test('with failing storage a fall sounds and uploads, and is acknowledged only o
   expect(listPhases()).toEqual(['sent']);
 });
 
-test('a new installation shows the open alert and can resolve it', async () => {
+test('an installation with no record of a sent alert sounds, and can resolve it', async () => {
   const alertId = await simulateFall(30_000);
   const newInstallation = await startApp({login: wearer.login});
+  expect(newInstallation.isAlarmSounding()).toBe(true);
   newInstallation
     .getManagers()
     .wearer.alertManager.resolveAlert(alertId, 'helped');
