@@ -42,6 +42,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 30_000,
+  // Each worker's server can open 27 of PostgreSQL's default 100 connections.
+  maxWorkers: 3,
   projects: [
     {
       displayName: 'app',

@@ -31,7 +31,7 @@ interface ServerProcess {
   pid: number;
   clock: Clock;
   getOutput: () => string;
-  stop: (signal?: NodeJS.Signals) => Promise<ExitResult>;
+  stopServer: (signal?: NodeJS.Signals) => Promise<ExitResult>;
 }
 
 let buildResult: Promise<unknown> | undefined;
@@ -109,7 +109,7 @@ export async function startServerProcess(
     pid,
     clock: systemClock,
     getOutput,
-    stop: (signal = 'SIGTERM') => {
+    stopServer: (signal = 'SIGTERM') => {
       child.kill(signal);
       return exitResult;
     },

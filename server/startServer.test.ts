@@ -16,7 +16,9 @@ async function startProxiedServer() {
   const database = await createTestDatabase();
   const proxy = await startDatabaseProxy(database.url);
   const server = await startTestServer({database, databaseUrl: proxy.url});
-  [database.drop, proxy.close, server.close].forEach(addCleanup);
+  [database.dropDatabase, proxy.closeServer, server.closeServer].forEach(
+    addCleanup,
+  );
   return {server, proxy, ...(await createTestNetwork(server))};
 }
 
@@ -97,7 +99,7 @@ test('finishes a request in progress before it stops', async () => {
   let stopping;
 
   const response = await interruptBlockedRequest(network, () => {
-    stopping = network.server.stop();
+    stopping = network.server.stopServer();
   });
 
   await stopping;

@@ -249,9 +249,9 @@ test('sends an alert whose deadline passed while the server was stopped', async 
   const {wearer, guardian} = await createTestNetwork(server);
   const id = await wearer.uploadEvent();
 
-  await server.stop();
+  await server.stopServer();
   await server.advanceTime(MINUTE_MS);
-  await server.start();
+  await server.startServer();
 
   expect((await guardian.get('/alerts')).items).toMatchObject([
     {id, state: 'sent', repeatCount: 0},

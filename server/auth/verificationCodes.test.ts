@@ -34,7 +34,7 @@ test('counts wrong codes across new codes and a restart', async () => {
   const user = await createTestGuardian(server);
   await submitWrongCodes(user, 4);
   await submitWrongCodes(user, 4);
-  await server.restart();
+  await server.restartServer();
   const code = await submitWrongCodes(user, 2);
 
   await expectApiError(

@@ -207,7 +207,7 @@ test.each([500, 307])(
     await waitForRetryDelay(guardian, 8 * SECOND_MS);
 
     server.relay.statuses.delete(guardian.id);
-    await server.restart();
+    await server.restartServer();
     await server.advanceTime(8 * SECOND_MS);
 
     await waitForEmptyOutbox(guardian);

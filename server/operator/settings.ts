@@ -139,7 +139,7 @@ export function readServerSettings(
   return {
     ...toContextSettings(settings),
     jwtSecret: settings.JWT_SECRET,
-    // Whoever reaches the plain port directly can forge the proxy's headers.
+    // A client that reaches the plain port can forge the proxy's headers.
     host:
       settings.HOST ?? (transport.trustedProxyCount ? '127.0.0.1' : '0.0.0.0'),
     port: settings.PORT,

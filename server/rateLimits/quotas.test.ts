@@ -39,7 +39,7 @@ test('allows 20 failed sign-ins per account and network, across a restart, and l
   const responses = await repeatConcurrently(25, index =>
     signIn(`2001:db8::${index}`, 'wrong password'),
   );
-  await server.restart();
+  await server.restartServer();
 
   expect([countStatus(responses, 401), countStatus(responses, 429)]).toEqual([
     20, 5,

@@ -22,7 +22,7 @@ async function startPeer() {
     database: server.database,
     clock: server.clock,
   });
-  addCleanup(peer.close);
+  addCleanup(peer.closeServer);
   return peer;
 }
 
@@ -78,7 +78,7 @@ test("tells the wearer how a guardian can be reached, across the guardian's serv
   );
   const {socket} = await expectReachabilityAfter(guardian.connectSocket, 'app');
   await expectReachabilityAfter(() => socket.close(), 'app');
-  await expectReachabilityAfter(peer.stop, 'email');
+  await expectReachabilityAfter(peer.stopServer, 'email');
 });
 
 test('restores presence rows that a peer deleted', async () => {

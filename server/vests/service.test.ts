@@ -133,9 +133,9 @@ test("after the server's own downtime, reports only the phones that stay silent"
   const activeWearer = await createTestWearer(server);
   const silentWearer = await createTestWearer(server);
   await Promise.all([activeWearer.uploadVest(), silentWearer.uploadVest()]);
-  await server.stop();
+  await server.stopServer();
   await server.advanceTime(HOUR_MS);
-  await server.start();
+  await server.startServer();
 
   await server.advanceTime(MINUTE_MS);
   await activeWearer.uploadVest();

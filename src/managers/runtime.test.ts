@@ -25,7 +25,7 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 beforeEach(async () => {
   wearer = await startWearerApp(server);

@@ -13,7 +13,7 @@ for (const isServerRestarted of [false, true]) {
     await wearer.page.waitForTimeout(5000);
     await wearer.page.close();
     if (isServerRestarted) {
-      await server.restart();
+      await server.restartServer();
     }
 
     await guardian.getBanner('Odile Martin fell').click(ALERT_TIMEOUT);

@@ -77,7 +77,7 @@ describe.each([
     );
   });
   afterEach(() => guardianSocket.closeSocket());
-  afterAll(() => server.close?.());
+  afterAll(() => server.closeServer?.());
 
   test('creates, updates and deletes an account', async () => {
     expect(

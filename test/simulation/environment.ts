@@ -36,13 +36,13 @@ export async function startEnvironment({
   async function stopServer(downtimeMs) {
     serverStartTimeMs = clock.getTime() + downtimeMs;
     setServerUp(false);
-    await server.stop();
+    await server.stopServer();
   }
 
   async function startServer() {
     if (serverStartTimeMs !== null) {
       serverStartTimeMs = null;
-      await server.start();
+      await server.startServer();
       recordEntry({type: 'serverRestart'});
       setServerUp(true);
     }

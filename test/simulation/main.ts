@@ -27,7 +27,7 @@ async function runWorker() {
     totals => ({totals}),
     error => ({failure: error.message}),
   );
-  await simulation.close();
+  await simulation.closeSimulation();
   process.send(result, () => process.exit());
 }
 

@@ -107,12 +107,12 @@ export async function startSimulatedServer(getTime) {
     queryRows,
     waitUntilIdle,
     runDueJobs,
-    stop: server.stop,
-    start: server.start,
-    close: async () => {
-      await server.close();
+    stopServer: server.stopServer,
+    startServer: server.startServer,
+    closeServer: async () => {
+      await server.closeServer();
       await client.end();
-      await database.drop();
+      await database.dropDatabase();
     },
   };
 }

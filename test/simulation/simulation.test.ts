@@ -32,7 +32,7 @@ beforeAll(async () => {
   simulation = await startSimulation();
 });
 
-afterAll(() => simulation.close());
+afterAll(() => simulation.closeSimulation());
 
 test('random fault schedules keep every guarantee', async () => {
   const totals = await simulation.checkSchedules({seed: 1, numRuns: 25});

@@ -108,5 +108,5 @@ export async function startSimulation() {
     return totals;
   }
 
-  return {checkSchedules, close: server.close};
+  return {checkSchedules, closeSimulation: server.closeServer};
 }

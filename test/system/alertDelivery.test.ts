@@ -28,7 +28,7 @@ async function startProxiedServer() {
   };
   let serverProcess = await startServerProcess(environment);
   const proxy = await startReverseProxy(() => serverProcess.port);
-  const killProcess = () => serverProcess.stop('SIGKILL');
+  const killProcess = () => serverProcess.stopServer('SIGKILL');
   cleanups.push(proxy.closeProxy, killProcess);
   return {
     url: proxy.url,
@@ -126,7 +126,7 @@ async function expectAlertEmail() {
 beforeEach(async () => {
   database = await createTestDatabase();
   smtp = await startSmtpServer();
-  cleanups.push(database.drop, smtp.close);
+  cleanups.push(database.dropDatabase, smtp.closeServer);
 });
 
 afterEach(async () => {

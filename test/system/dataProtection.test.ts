@@ -53,7 +53,7 @@ test('stores and logs no personal data in clear', async () => {
   );
 
   const dump = await deployment.database.dumpSql();
-  const {output} = await server.stop();
+  const {output} = await server.stopServer();
 
   for (const value of [
     ...Object.values(PERSONAL_DATA).map(String),
@@ -86,7 +86,7 @@ test('keeps sign-in and every record after a dump is restored into a new databas
   const network = await createPopulatedNetwork(server);
   const expectedRecords = await exportRecords(server, network);
   const newDatabase = await createTestDatabase({isMigrated: false});
-  addCleanup(newDatabase.drop);
+  addCleanup(newDatabase.dropDatabase);
 
   const input = execFileSync('pg_dump', [
     '--format=custom',
@@ -125,7 +125,7 @@ test('keeps sign-in and every record after a key rotation and the removal of the
     exitCode: 1,
     output: expect.stringContaining('still encrypts with another key'),
   });
-  await oldServer.stop();
+  await oldServer.stopServer();
   await expect(startProcess({DATA_ENCRYPTION_KEYS: newKey})).rejects.toThrow(
     'DATA_ENCRYPTION_KEYS lacks a key',
   );

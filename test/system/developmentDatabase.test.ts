@@ -11,11 +11,11 @@ test.each([
 ])(
   'gives the fix for a database role with %s',
   async (attributes, expectedFix) => {
-    const {name, url, queryRows, drop} = await createTestDatabase({
+    const {name, url, queryRows, dropDatabase} = await createTestDatabase({
       isMigrated: false,
     });
     const password = randomUUID();
-    addCleanup(drop);
+    addCleanup(dropDatabase);
     await queryRows(`create role ${name} ${attributes} password '${password}'`);
     addCleanup(() => queryRows(`drop role ${name}`));
     const {href} = Object.assign(new URL(url), {

@@ -97,7 +97,7 @@ test("marks a guardian unreachable after the process with the guardian's socket 
   );
   wearerSocket.events.length = 0;
 
-  await guardianServer.stop('SIGKILL');
+  await guardianServer.stopServer('SIGKILL');
 
   expect((await wearerSocket.waitForEvent('link:update')).reachability).toBe(
     'none',
@@ -111,7 +111,7 @@ test('exits with code 0 on SIGTERM, and closes sockets so that they reconnect', 
     guardianSocket.socket.once('disconnect', resolve),
   );
 
-  expect(await server.stop()).toEqual({
+  expect(await server.stopServer()).toEqual({
     exitCode: 0,
     output: expect.stringContaining('Server stopped'),
   });
@@ -143,9 +143,13 @@ test('exits with the name of the setting that prevents a start', async () => {
  */
 async function createDatabaseOwner(attributes) {
   const {queryRows} = deployment.database;
-  const {name, url, drop} = await createTestDatabase({isMigrated: false});
+  const {name, url, dropDatabase} = await createTestDatabase({
+    isMigrated: false,
+  });
   const password = randomUUID();
-  addCleanup(() => drop().then(() => queryRows(`drop role if exists ${name}`)));
+  addCleanup(() =>
+    dropDatabase().then(() => queryRows(`drop role if exists ${name}`)),
+  );
   await queryRows(
     `create role ${name} login ${attributes} password '${password}'`,
   );

@@ -28,7 +28,7 @@ export const test = baseTest.extend({
         previewUrl: preview.url,
       });
       await preview.closePreview();
-      await server.close();
+      await server.closeServer();
     },
     {scope: 'worker'},
   ],

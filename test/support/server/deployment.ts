@@ -16,7 +16,7 @@ export function useDeployment() {
         ...deployment.environment,
         ...overrides,
       });
-      addCleanup(() => server.stop('SIGKILL'));
+      addCleanup(() => server.stopServer('SIGKILL'));
       return {...server, database: deployment.database, smtp: deployment.smtp};
     },
     runAdmin: (args, {input = '', ...overrides} = {}) =>
@@ -29,7 +29,9 @@ export function useDeployment() {
       startSmtpServer(),
       startRelayServer(),
     ]);
-    [database.drop, smtp.close, relay.close].forEach(addCleanup);
+    [database.dropDatabase, smtp.closeServer, relay.closeServer].forEach(
+      addCleanup,
+    );
     const environment = {
       DATABASE_URL: database.url,
       SMTP_URL: smtp.url,

@@ -15,7 +15,7 @@ export function useTestServer(getOptions = () => ({})) {
   beforeAll(async () => {
     Object.assign(server, await startTestServer(await getOptions()));
   });
-  afterAll(() => server.close());
+  afterAll(() => server.closeServer());
   return server;
 }
 
@@ -80,7 +80,9 @@ export function useTestServerWithChannels() {
       },
     };
   });
-  afterAll(() => Promise.all([server.smtp.close(), server.relay.close()]));
+  afterAll(() =>
+    Promise.all([server.smtp.closeServer(), server.relay.closeServer()]),
+  );
   return server;
 }
 

@@ -15,7 +15,7 @@ async function listenOnLoopback(server) {
   return {
     port: server.address().port,
     destroyConnections,
-    close: async () => {
+    closeServer: async () => {
       destroyConnections();
       await once(server.close(), 'close');
     },
@@ -46,7 +46,7 @@ export async function startSmtpServer() {
       callback();
     },
   }).on('error', () => undefined);
-  const {port, close} = await listenOnLoopback(smtpServer.server);
+  const {port, closeServer} = await listenOnLoopback(smtpServer.server);
   const listMessages = address =>
     messages.filter(({recipients}) => recipients.includes(address));
 
@@ -74,7 +74,7 @@ export async function startSmtpServer() {
       await user.post('/me/email-code');
       return user.post('/me/confirm-email', {code: await takeCode(user.email)});
     },
-    close,
+    closeServer,
   };
 }
 
@@ -84,7 +84,7 @@ export async function startSmtpServer() {
 export async function startRelayServer() {
   const requests = [];
   const statuses = new Map();
-  const {port, close} = await listenOnLoopback(
+  const {port, closeServer} = await listenOnLoopback(
     http.createServer(async (request, response) => {
       const rawBody = await readText(request);
       const body = JSON.parse(rawBody);
@@ -118,7 +118,7 @@ export async function startRelayServer() {
         );
         return listRequests(user);
       }),
-    close,
+    closeServer,
   };
 }
 
@@ -126,7 +126,7 @@ export async function startRelayServer() {
 export async function startDatabaseProxy(databaseUrl) {
   const {hostname, port: databasePort} = new URL(databaseUrl);
   let isAvailable = true;
-  const {port, destroyConnections, close} = await listenOnLoopback(
+  const {port, destroyConnections, closeServer} = await listenOnLoopback(
     net.createServer({noDelay: true}, socket => {
       if (!isAvailable) {
         socket.destroy();
@@ -154,6 +154,6 @@ export async function startDatabaseProxy(databaseUrl) {
       isAvailable = value;
       destroyConnections();
     },
-    close,
+    closeServer,
   };
 }

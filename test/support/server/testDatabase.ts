@@ -9,7 +9,7 @@ import {
   resolveDatabaseUrl,
 } from '../../../dev/database';
 
-/** Creates a throwaway database. Call `drop` when the test is over. */
+/** Creates a throwaway database. Call `dropDatabase` when the test is over. */
 export async function createTestDatabase({isMigrated = true} = {}) {
   const name = `vestline_test_${randomBytes(6).toString('hex')}`;
   const url = resolveDatabaseUrl(name);
@@ -36,6 +36,6 @@ export async function createTestDatabase({isMigrated = true} = {}) {
     dumpSql: async () =>
       (await promisify(execFile)('pg_dump', [url], {maxBuffer: Infinity}))
         .stdout,
-    drop: () => dropDatabase(url),
+    dropDatabase: () => dropDatabase(url),
   };
 }

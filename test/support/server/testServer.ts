@@ -1,12 +1,12 @@
 import {TEST_ENCRYPTION_KEY, TEST_JWT_SECRET} from '../../../dev/serverProcess';
 import {createLogger} from '../../../server/logger';
-import {startServer} from '../../../server/startServer';
+import {startServer as startRealServer} from '../../../server/startServer';
 import {createFakeClock} from '../fakeClock';
 import {createTestDatabase} from './testDatabase';
 
 /**
  * Starts the real server in this process, on plain HTTP and a free port.
- * Without `database` it creates one, which `close` drops.
+ * Without `database` it creates one, which `closeServer` drops.
  */
 export async function startTestServer({
   database = undefined,
@@ -34,18 +34,18 @@ export async function startTestServer({
     transport: {allowsPlainHttp: true, trustedProxyCount: 1},
     ...overrides,
   };
-  let runningServer = await startServer(options);
+  let runningServer = await startRealServer(options);
   const {port} = runningServer;
 
-  async function stop() {
+  async function stopServer() {
     const stoppingServer = runningServer;
     runningServer = undefined;
     await stoppingServer?.stopServer();
   }
 
   /** Starts a stopped server again, on the same port and database. */
-  async function start() {
-    runningServer = await startServer({...options, port});
+  async function startServer() {
+    runningServer = await startRealServer({...options, port});
   }
 
   return {
@@ -54,9 +54,9 @@ export async function startTestServer({
     database: serverDatabase,
     /** The warnings and errors logged so far, as JSON text. */
     logLines,
-    stop,
-    start,
-    restart: () => stop().then(start),
+    stopServer,
+    startServer,
+    restartServer: () => stopServer().then(startServer),
     /**
      * Resolves once every deadline up to the clock's time has been processed.
      */
@@ -67,10 +67,10 @@ export async function startTestServer({
       await pendingAdvance;
       await runningServer?.runDueJobs();
     },
-    close: async () => {
-      await stop();
+    closeServer: async () => {
+      await stopServer();
       if (!database) {
-        await serverDatabase.drop();
+        await serverDatabase.dropDatabase();
       }
     },
   };
