@@ -76,13 +76,11 @@ export async function seedHistory(
     await client.post(`/alerts/${id}/resolve`, {outcome: 'helped'});
   }
   // The API only extends activity up to the present, so the past is inserted.
-  await db
-    .insert(activityIntervals)
-    .values(
-      periods.map(({startMs, endMs}) => ({
-        wearerId: userId,
-        startedAt: toIsoTime(startMs),
-        endedAt: toIsoTime(endMs),
-      })),
-    );
+  await db.insert(activityIntervals).values(
+    periods.map(({startMs, endMs}) => ({
+      wearerId: userId,
+      startedAt: toIsoTime(startMs),
+      endedAt: toIsoTime(endMs),
+    })),
+  );
 }
