@@ -12,6 +12,7 @@ jest.mock('react-native-geolocation-service', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-permissions', () => ({}));
+jest.mock('react-native-file-access', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('../../createApp', () => ({createApp: jest.fn(() => ({}))}));
 
