@@ -6,14 +6,16 @@ import {
 import {toIsoTime, type IsoTime} from '../../domain/time';
 import {decryptValue, encryptValue} from '../crypto/keyring';
 
-export const isoTime = customType<{data: IsoTime; driverData: string}>({
-  dataType: () => 'timestamp with time zone',
-  fromDriver: text => toIsoTime(Date.parse(text)),
-});
+export const createTimeColumn = customType<{data: IsoTime; driverData: string}>(
+  {
+    dataType: () => 'timestamp with time zone',
+    fromDriver: text => toIsoTime(Date.parse(text)),
+  },
+);
 
 /**
- * Only `encrypted` uses this SQL type, which is how re-encryption finds its
- * columns.
+ * Only `createEncryptedColumn` uses this SQL type, which is how re-encryption
+ * finds its columns.
  */
 export const ENCRYPTED_SQL_TYPE = 'bytea';
 
@@ -23,7 +25,7 @@ interface EncryptedColumnTypes<Value> {
 }
 
 /** A column that holds any JSON value, encrypted with the keyring. */
-export function encrypted<Value = string>(): PgCustomColumnBuilder<
+export function createEncryptedColumn<Value = string>(): PgCustomColumnBuilder<
   ConvertCustomConfig<'', EncryptedColumnTypes<NoInfer<Value>>>
 > {
   return customType<EncryptedColumnTypes<Value>>({

@@ -12,7 +12,7 @@ import {
 import type {PushTokenInput} from '../../../domain/schemas/account';
 import {LANGUAGES, ROLES} from '../../../domain/user';
 import type {CodePurpose} from '../../notifications/channel';
-import {encrypted, isoTime} from '../columns';
+import {createEncryptedColumn, createTimeColumn} from '../columns';
 import {
   allowOwnRows,
   allowRead,
@@ -26,8 +26,8 @@ export const users = pgTable(
   {
     id: uuid().primaryKey(),
     role: text({enum: ROLES}).notNull(),
-    displayName: encrypted().notNull(),
-    phone: encrypted(),
+    displayName: createEncryptedColumn().notNull(),
+    phone: createEncryptedColumn(),
     locationSharing: boolean().notNull().default(false),
     isEmailConfirmed: boolean().notNull().default(false),
   },
@@ -60,21 +60,24 @@ export const accounts = pgTable(
   'accounts',
   {
     userId: referenceUser().primaryKey(),
-    email: encrypted().notNull(),
+    email: createEncryptedColumn().notNull(),
     muteFaults: boolean().notNull().default(false),
     muteLowBattery: boolean().notNull().default(false),
     language: text({enum: LANGUAGES}).notNull().default('en'),
     timeZone: text().notNull().default('UTC'),
     termsVersion: integer().notNull(),
-    consentAt: isoTime().notNull(),
-    createdAt: isoTime().notNull(),
+    consentAt: createTimeColumn().notNull(),
+    createdAt: createTimeColumn().notNull(),
   },
   () => [allowOwnRows('user_id')],
 );
 
 export const emergencyNotes = pgTable(
   'emergency_notes',
-  {userId: referenceUser().primaryKey(), note: encrypted().notNull()},
+  {
+    userId: referenceUser().primaryKey(),
+    note: createEncryptedColumn().notNull(),
+  },
   () => [
     allowOwnRows('user_id'),
     // The subquery sees only the alerts that the caller can read.
@@ -96,9 +99,9 @@ export const verificationCodes = pgTable(
   {
     userId: referenceUser(),
     purpose: text().$type<CodePurpose>().notNull(),
-    code: encrypted().notNull(),
+    code: createEncryptedColumn().notNull(),
     attemptCount: integer().notNull(),
-    expiresAt: isoTime().notNull(),
+    expiresAt: createTimeColumn().notNull(),
   },
   table => [primaryKey({columns: [table.userId, table.purpose]})],
 ).enableRLS();
@@ -109,9 +112,9 @@ export const sessions = pgTable(
   {
     id: uuid().primaryKey(),
     userId: referenceUser(),
-    pushToken: encrypted<PushTokenInput>(),
-    createdAt: isoTime().notNull(),
-    expiresAt: isoTime().notNull(),
+    pushToken: createEncryptedColumn<PushTokenInput>(),
+    createdAt: createTimeColumn().notNull(),
+    expiresAt: createTimeColumn().notNull(),
   },
   table => [index('sessions_user').on(table.userId), allowOwnRows('user_id')],
 );

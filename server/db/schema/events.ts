@@ -15,7 +15,7 @@ import {
 import {ALERT_OUTCOMES, ALERT_STATES, ALERT_TYPES} from '../../../domain/alert';
 import {EVENT_TYPES, SEVERITIES} from '../../../domain/event';
 import type {Position} from '../../../domain/position';
-import {encrypted, isoTime} from '../columns';
+import {createEncryptedColumn, createTimeColumn} from '../columns';
 import {
   allowOwnRows,
   allowRead,
@@ -35,7 +35,7 @@ export const events = pgTable(
     type: text({enum: EVENT_TYPES}).notNull(),
     severity: text({enum: SEVERITIES}).notNull(),
     detail: text().notNull().default(''),
-    createdAt: isoTime().notNull(),
+    createdAt: createTimeColumn().notNull(),
     /** Orders events that have the same `createdAt` by arrival. */
     sequenceNumber: bigint({mode: 'number'}).generatedAlwaysAsIdentity(),
   },
@@ -74,15 +74,15 @@ export const alerts = pgTable(
     state: text({enum: ALERT_STATES}).notNull(),
     harnessRisk: boolean().notNull(),
     dropHeightM: doublePrecision(),
-    occurredAt: isoTime().notNull(),
-    sentAt: isoTime(),
+    occurredAt: createTimeColumn().notNull(),
+    sentAt: createTimeColumn(),
     /** When the alert was last sent or repeated. */
-    announcedAt: isoTime(),
+    announcedAt: createTimeColumn(),
     repeatCount: integer().notNull().default(0),
     /** The time of the first acknowledgement. */
-    acknowledgedAt: isoTime(),
-    remindedAt: isoTime(),
-    resolvedAt: isoTime(),
+    acknowledgedAt: createTimeColumn(),
+    remindedAt: createTimeColumn(),
+    resolvedAt: createTimeColumn(),
     resolvedById: uuid().references(() => users.id, {onDelete: 'set null'}),
     outcome: text({enum: ALERT_OUTCOMES}),
     /**
@@ -96,7 +96,7 @@ export const alerts = pgTable(
      */
     overridesLocation: boolean().notNull().default(false),
     /** When the scheduler next acts on this alert. */
-    dueAt: isoTime(),
+    dueAt: createTimeColumn(),
   },
   table => [
     foreignKey({
@@ -131,9 +131,9 @@ export const eventPositions = pgTable(
   {
     eventId: uuid().primaryKey(),
     wearerId: uuid().notNull(),
-    position: encrypted<Position>().notNull(),
+    position: createEncryptedColumn<Position>().notNull(),
     /** The time of the event, from which retention is measured. */
-    occurredAt: isoTime().notNull(),
+    occurredAt: createTimeColumn().notNull(),
   },
   table => [
     foreignKey({
@@ -167,8 +167,8 @@ export const alertReceipts = pgTable(
       .notNull()
       .references(() => alerts.id, {onDelete: 'cascade'}),
     guardianId: referenceUser(),
-    deliveredAt: isoTime().notNull(),
-    ackAt: isoTime(),
+    deliveredAt: createTimeColumn().notNull(),
+    ackAt: createTimeColumn(),
   },
   table => [
     primaryKey({columns: [table.alertId, table.guardianId]}),

@@ -1,6 +1,6 @@
 import {index, pgTable, primaryKey, uuid} from 'drizzle-orm/pg-core';
 import type {Position} from '../../../domain/position';
-import {encrypted, isoTime} from '../columns';
+import {createEncryptedColumn, createTimeColumn} from '../columns';
 import {allowRead, allowWearerRows, selectFollowedWearerIds} from '../policies';
 import {referenceUser} from './accounts';
 
@@ -9,8 +9,8 @@ export const fixes = pgTable(
   {
     wearerId: referenceUser(),
     id: uuid().notNull(),
-    position: encrypted<Position>().notNull(),
-    recordedAt: isoTime().notNull(),
+    position: createEncryptedColumn<Position>().notNull(),
+    recordedAt: createTimeColumn().notNull(),
   },
   table => [
     primaryKey({columns: [table.wearerId, table.id]}),
@@ -27,8 +27,8 @@ export const latestFixes = pgTable(
   'latest_fixes',
   {
     wearerId: referenceUser().primaryKey(),
-    position: encrypted<Position>().notNull(),
-    recordedAt: isoTime().notNull(),
+    position: createEncryptedColumn<Position>().notNull(),
+    recordedAt: createTimeColumn().notNull(),
   },
   () => [
     allowWearerRows(),

@@ -10,7 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {LINK_STATUSES} from '../../../domain/link';
-import {isoTime} from '../columns';
+import {createTimeColumn} from '../columns';
 import {allowRead, allowWearerRows, CALLER_ID, createPolicy} from '../policies';
 import {referenceUser} from './accounts';
 
@@ -32,7 +32,7 @@ export const links = pgTable(
     status: text({enum: LINK_STATUSES}).notNull(),
     canSeeLocation: boolean().notNull().default(false),
     canSeeActivity: boolean().notNull().default(false),
-    createdAt: isoTime().notNull(),
+    createdAt: createTimeColumn().notNull(),
   },
   table => [
     unique('links_wearer_guardian').on(table.wearerId, table.guardianId),

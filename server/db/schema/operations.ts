@@ -8,7 +8,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type {ChannelName, OutboxKind} from '../../notifications/channel';
-import {isoTime} from '../columns';
+import {createTimeColumn} from '../columns';
 import {alerts} from './events';
 import {links} from './links';
 
@@ -26,9 +26,9 @@ export const outbox = pgTable(
     channel: text().$type<ChannelName>().notNull(),
     kind: text().$type<OutboxKind>().notNull(),
     attemptCount: integer().notNull(),
-    createdAt: isoTime().notNull(),
+    createdAt: createTimeColumn().notNull(),
     /** The next attempt; during an attempt, the end of its lease. */
-    dueAt: isoTime().notNull(),
+    dueAt: createTimeColumn().notNull(),
   },
   table => [
     // Repeats do not accumulate while a channel is down.

@@ -1,6 +1,6 @@
 import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {TICKET_STATUSES} from '../../../domain/ticket';
-import {encrypted, isoTime} from '../columns';
+import {createEncryptedColumn, createTimeColumn} from '../columns';
 import {allowOwnRows} from '../policies';
 import {referenceUser} from './accounts';
 
@@ -9,15 +9,15 @@ export const tickets = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     userId: referenceUser(),
-    subject: encrypted().notNull(),
-    message: encrypted().notNull(),
-    vestSerial: encrypted(),
+    subject: createEncryptedColumn().notNull(),
+    message: createEncryptedColumn().notNull(),
+    vestSerial: createEncryptedColumn(),
     platform: text(),
     appVersion: text(),
     status: text({enum: TICKET_STATUSES}).notNull().default('open'),
-    answer: encrypted(),
-    answeredAt: isoTime(),
-    createdAt: isoTime().notNull(),
+    answer: createEncryptedColumn(),
+    answeredAt: createTimeColumn(),
+    createdAt: createTimeColumn().notNull(),
     sequenceNumber: integer().generatedAlwaysAsIdentity(),
   },
   table => [index('tickets_user').on(table.userId), allowOwnRows('user_id')],

@@ -8,7 +8,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {CARTRIDGE_STATES, VEST_CONNECTIONS} from '../../../domain/vest';
-import {isoTime} from '../columns';
+import {createTimeColumn} from '../columns';
 import {allowRead, allowWearerRows, selectFollowedWearerIds} from '../policies';
 import {referenceUser} from './accounts';
 
@@ -25,13 +25,13 @@ export const vests = pgTable(
     cartridge: text({enum: CARTRIDGE_STATES}).notNull(),
     faults: text().array().notNull(),
     connection: text({enum: VEST_CONNECTIONS}).notNull(),
-    lastSyncAt: isoTime().notNull(),
+    lastSyncAt: createTimeColumn().notNull(),
     /** When the server received the latest heartbeat. */
-    uploadedAt: isoTime().notNull(),
+    uploadedAt: createTimeColumn().notNull(),
     /** Whether the current outage already has its `disconnected` event. */
     isOutageReported: boolean().notNull(),
     /** When the outage monitor next acts on this vest. */
-    dueAt: isoTime(),
+    dueAt: createTimeColumn(),
   },
   table => [
     index('vests_due').on(table.dueAt),
@@ -58,8 +58,8 @@ export const activityIntervals = pgTable(
   'activity_intervals',
   {
     wearerId: referenceUser(),
-    startedAt: isoTime().notNull(),
-    endedAt: isoTime().notNull(),
+    startedAt: createTimeColumn().notNull(),
+    endedAt: createTimeColumn().notNull(),
   },
   table => [
     primaryKey({columns: [table.wearerId, table.startedAt]}),
